@@ -1,6 +1,6 @@
 import type { Transaction } from './createDatabase';
 import type { SqlReader } from './SqlConnection';
-import { JSON_LIST, writeRows } from './statements';
+import { JSON_LIST, selectRequiredRow, writeRows } from './statements';
 
 interface ArticleTextRow {
   articleId: string;
@@ -19,6 +19,11 @@ export async function findArticleTexts(reader: SqlReader, articleIds: string[]):
 export async function findArticleText(reader: SqlReader, articleId: string): Promise<string | null> {
   const texts = await findArticleTexts(reader, [articleId]);
   return texts.get(articleId) ?? null;
+}
+
+export async function selectTextCount(reader: SqlReader): Promise<number> {
+  const row = await selectRequiredRow<{ count: number }>(reader, 'SELECT count(*) AS count FROM article_texts');
+  return row.count;
 }
 
 /** An article that already has a text keeps it. */

@@ -16,6 +16,11 @@ export interface TagLink {
   source: AssignmentSource;
 }
 
+export interface TagLinkKey {
+  articleId: string;
+  tagId: string;
+}
+
 /** Creates missing tags and links. An existing link can change from `auto` to `user`, never back. */
 export async function insertTagLinks(transaction: Transaction, links: TagLink[]): Promise<void> {
   // SQLite needs the WHERE clauses to tell ON CONFLICT from a join constraint.
@@ -40,7 +45,7 @@ export async function insertTagLinks(transaction: Transaction, links: TagLink[])
   );
 }
 
-export function deleteTagLinks(transaction: Transaction, links: { articleId: string; tagId: string }[]): Promise<void> {
+export function deleteTagLinks(transaction: Transaction, links: TagLinkKey[]): Promise<void> {
   return writeRows(
     transaction,
     links.map((link) => [link.articleId, link.tagId]),

@@ -3,7 +3,7 @@ import { findCategoryById, getSystemCategory } from '../../db/categoryQueries';
 import type { Database, Transaction } from '../../db/createDatabase';
 import { MAX_URL_LENGTH, type Article, type Category } from '../../db/model';
 import { reindexArticle } from '../../db/searchIndex';
-import { collapseWhitespace } from '../../utils/text';
+import { normalizeTitle } from '../../utils/normalizeTitle';
 import { normalizeUrl } from '../links/normalizeUrl';
 
 export interface SaveArticleInput {
@@ -52,7 +52,7 @@ export async function saveArticle(database: Database, input: SaveArticleInput): 
   return database.runTransaction(async (transaction) => {
     // A category that was deleted while the sheet was open falls back to "Auto".
     const userCategory = input.categoryId ? await findCategoryById(transaction, input.categoryId) : null;
-    const link = { url, originalUrl, title: collapseWhitespace(input.title ?? ''), savedAt: Date.now(), userCategory };
+    const link = { url, originalUrl, title: normalizeTitle(input.title) ?? '', savedAt: Date.now(), userCategory };
     const [duplicate] = await findArticlesByUrls(transaction, [url]);
     const id = duplicate ? await updateDuplicate(transaction, duplicate, link) : await insertLink(transaction, link);
     await reindexArticle(transaction, id);

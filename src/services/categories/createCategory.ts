@@ -2,7 +2,8 @@ import { insertCategory, selectCategories, updateCategoryOrder } from '../../db/
 import type { Database } from '../../db/createDatabase';
 import type { Category } from '../../db/model';
 import { DEFAULT_CATEGORY_COLOR, DEFAULT_CATEGORY_ICON } from '../../theme/categoryStyles';
-import { getCategoryKey, normalizeCategoryName } from './categoryName';
+import { normalizeName } from '../../utils/normalizeName';
+import { getCategoryKey } from './categoryName';
 import { extendCategoryOrder } from './extendCategoryOrder';
 import { assertValidCategoryName } from './validateCategoryName';
 
@@ -20,7 +21,7 @@ export function createCategory(
     const categories = await selectCategories(transaction);
     assertValidCategoryName(name, categories);
 
-    const fields = { name: normalizeCategoryName(name), nameKey: getCategoryKey(name), icon, color };
+    const fields = { name: normalizeName(name), nameKey: getCategoryKey(name), icon, color };
     const category = await insertCategory(transaction, fields);
     const orderedIds = extendCategoryOrder(categories, [category.id]);
     await updateCategoryOrder(transaction, orderedIds);

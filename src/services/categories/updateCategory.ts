@@ -1,7 +1,8 @@
 import { selectCategories, updateCategoryRow } from '../../db/categoryQueries';
 import type { Database } from '../../db/createDatabase';
 import type { Category } from '../../db/model';
-import { getCategoryKey, normalizeCategoryName } from './categoryName';
+import { normalizeName } from '../../utils/normalizeName';
+import { getCategoryKey } from './categoryName';
 import { assertValidCategoryName } from './validateCategoryName';
 
 export type CategoryChanges = Pick<Category, 'name' | 'icon' | 'color'>;
@@ -15,7 +16,7 @@ export function updateCategory(database: Database, id: string, changes: Category
 
     const otherCategories = categories.filter((other) => other !== category);
     if (!category.isSystem) assertValidCategoryName(changes.name, otherCategories);
-    const name = category.isSystem ? category.name : normalizeCategoryName(changes.name);
+    const name = category.isSystem ? category.name : normalizeName(changes.name);
     await updateCategoryRow(transaction, id, { ...changes, name, nameKey: getCategoryKey(name) });
   });
 }

@@ -1,12 +1,13 @@
 import { MAX_CATEGORY_NAME_LENGTH, type Category } from '../../db/model';
+import { normalizeName } from '../../utils/normalizeName';
 import { countCodePoints } from '../../utils/text';
-import { isSystemCategoryName, normalizeCategoryName } from './categoryName';
+import { isSystemCategoryName } from './categoryName';
 import { findCategoryByName } from './findCategoryByName';
 
 export type CategoryNameValidation = 'valid' | 'empty' | 'tooLong' | 'duplicate';
 
 export function validateCategoryName(name: string, otherCategories: Category[]): CategoryNameValidation {
-  const length = countCodePoints(normalizeCategoryName(name));
+  const length = countCodePoints(normalizeName(name));
   if (length === 0) return 'empty';
   if (length > MAX_CATEGORY_NAME_LENGTH) return 'tooLong';
   return isSystemCategoryName(name) || findCategoryByName(otherCategories, name) ? 'duplicate' : 'valid';
