@@ -1,0 +1,13 @@
+import { CameraView } from 'expo-camera';
+import { StyleSheet } from 'react-native';
+import type { QrScannerProps } from '../NativeViews';
+
+export function QrScanner({ onScan }: QrScannerProps) {
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      onBarcodeScanned={({ data }) => onScan(data)}
+    />
+  );
+}
