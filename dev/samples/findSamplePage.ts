@@ -1,4 +1,3 @@
-import { normalizeUrl } from '../../src/services/links/normalizeUrl';
 import { FAILING_LINKS } from './failingLinks';
 import { renderArticlePage, renderSamplePage } from './renderSamplePage';
 import { SAMPLE_ARTICLES } from './sampleArticles';
@@ -35,17 +34,16 @@ export function isSampleUrl(url: string): boolean {
   return links.some((link) => getHostname(link.url) === getHostname(url));
 }
 
-/** An unknown path on an article's host is a 404. Returns null when no sample site answers for `url`. */
+/** Ignores the query. An unknown path on an article's host is a 404. Returns null when no sample site answers. */
 export function findSamplePage(url: string): SamplePage | null {
-  const normalizedUrl = normalizeUrl(url);
-  if (normalizedUrl === FAILING_LINKS.pdf.url)
-    return { status: 200, contentType: 'application/pdf', content: BLANK_PDF };
-  if (normalizedUrl === FAILING_LINKS.signIn.url) {
+  const pageUrl = url.replace(/[?#].*/, '');
+  if (pageUrl === FAILING_LINKS.pdf.url) return { status: 200, contentType: 'application/pdf', content: BLANK_PDF };
+  if (pageUrl === FAILING_LINKS.signIn.url) {
     const details = { language: 'en', siteName: 'The Ledger', title: 'Sign in', categoryKey: 'work' } as const;
     return { status: 200, contentType: HTML_CONTENT_TYPE, content: renderSamplePage(details, SIGN_IN_HTML) };
   }
 
-  const articleIndex = SAMPLE_ARTICLES.findIndex((candidate) => candidate.url === normalizedUrl);
+  const articleIndex = SAMPLE_ARTICLES.findIndex((candidate) => candidate.url === pageUrl);
   const article = SAMPLE_ARTICLES[articleIndex];
   const nextArticle = SAMPLE_ARTICLES[(articleIndex + 1) % SAMPLE_ARTICLES.length];
   if (article && nextArticle) {

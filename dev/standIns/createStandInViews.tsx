@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
+import { Text } from 'react-native';
 import type { NetworkMonitor } from '../../src/platform/Dependencies';
 import type { NativeViews, PageViewProps, QrScannerProps } from '../../src/platform/NativeViews';
 import { createEmitter } from '../../src/utils/createEmitter';
 import { createStandInNetwork } from './createStandInNetwork';
-import { BlankPageView } from './views/BlankPageView';
+import { StaticPageView } from './views/StaticPageView';
 import { CameraSurface } from './views/CameraSurface';
 import { WheelTimePicker } from './views/WheelTimePicker';
 
@@ -17,7 +18,11 @@ export function createStandInViews(network: NetworkMonitor = createStandInNetwor
   const scanEmitter = createEmitter<string>();
 
   function PageView(props: PageViewProps) {
-    return <BlankPageView {...props} network={network} />;
+    return (
+      <StaticPageView {...props} network={network}>
+        <Text>{props.url}</Text>
+      </StaticPageView>
+    );
   }
 
   function QrScanner({ onScan }: QrScannerProps) {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
-import { useThemeColors } from '../../useThemeColors';
+import { useTheme } from '../../../src/hooks/useTheme';
 
 export const ROW_HEIGHT = 44;
 export const WHEEL_HEIGHT = ROW_HEIGHT * 5;
@@ -23,7 +23,7 @@ interface WheelColumnProps {
 
 /** A row is selected by a tap, or by scrolling it to the centre. */
 export function WheelColumn({ name, labels, selectedIndex, onSelect }: WheelColumnProps) {
-  const colors = useThemeColors();
+  const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const [scrollOffset, setScrollOffset] = useState<number | null>(null);
   const centerIndex = scrollOffset === null ? selectedIndex : Math.round(scrollOffset / ROW_HEIGHT);

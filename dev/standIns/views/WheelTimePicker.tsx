@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { TimePickerProps } from '../../../src/platform/NativeViews';
-import { useThemeColors } from '../../useThemeColors';
+import { useTheme } from '../../../src/hooks/useTheme';
 import { ROW_HEIGHT, WHEEL_HEIGHT, WheelColumn } from './WheelColumn';
 
 const padNumber = (value: number) => String(value).padStart(2, '0');
@@ -19,7 +19,7 @@ function getPeriodLabels(locale: string): string[] {
 }
 
 export function WheelTimePicker({ time, locale, onChange }: TimePickerProps) {
-  const colors = useThemeColors();
+  const { colors } = useTheme();
   const [hour = 0, minute = 0] = time.split(':').map(Number);
   const periodLabels = getPeriodLabels(locale);
   const hourLabels = periodLabels.length > 0 ? HOUR_12_LABELS : HOUR_24_LABELS;

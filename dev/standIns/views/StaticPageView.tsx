@@ -1,14 +1,15 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { Text, View } from 'react-native';
+import { useEffect, useEffectEvent, useImperativeHandle, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { NetworkMonitor } from '../../../src/platform/Dependencies';
 import type { PageViewProps } from '../../../src/platform/NativeViews';
 
-interface BlankPageViewProps extends PageViewProps {
+interface StaticPageViewProps extends PageViewProps {
   network: NetworkMonitor;
+  children: ReactNode;
 }
 
-/** Emits a web view's events without a request, and shows only `url`. Its history has one entry. */
-export function BlankPageView({ ref, url, network, onProgress, onNavigate, onError }: BlankPageViewProps) {
+/** Shows `children` and emits a web view's events without a request. Its history has one entry. */
+export function StaticPageView({ ref, url, network, children, onProgress, onNavigate, onError }: StaticPageViewProps) {
   async function loadPage(): Promise<void> {
     if (!(await network.isOnline())) {
       onError();
@@ -29,7 +30,7 @@ export function BlankPageView({ ref, url, network, onProgress, onNavigate, onErr
 
   return (
     <View testID="page-view" style={{ flex: 1 }}>
-      <Text>{url}</Text>
+      {children}
     </View>
   );
 }

@@ -1,0 +1,32 @@
+import type { NetworkMonitor } from '../../src/platform/Dependencies';
+import type { PageViewProps } from '../../src/platform/NativeViews';
+import type { HostAdapters } from '../HostAdapters';
+import { createProxyFetch } from '../proxy/createProxyFetch';
+import { createSampleFetch } from '../standIns/createSampleFetch';
+import { browserBackupFiles } from './browserBackupFiles';
+import { FramePageView } from './FramePageView';
+import { openWasmConnection } from './openWasmConnection';
+
+/** react-native-web derives AppState from document.visibilityState. */
+function simulateForeground(): void {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  Reflect.deleteProperty(document, 'visibilityState');
+  document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+}
+
+export function createBrowserAdapters(network: NetworkMonitor, isStoragePersistent: boolean): HostAdapters {
+  const pageFetch = createSampleFetch(network, createProxyFetch(fetch));
+
+  function PageView(props: PageViewProps) {
+    return <FramePageView key={props.url} {...props} fetch={pageFetch} />;
+  }
+
+  return {
+    openSqlConnection: () => openWasmConnection(isStoragePersistent),
+    fetch: pageFetch,
+    backupFiles: browserBackupFiles,
+    views: { PageView },
+    simulateForeground,
+  };
+}
