@@ -1,0 +1,80 @@
+import { bytesToHex } from '@noble/ciphers/utils.js';
+import pLimit from 'p-limit';
+import type { Database } from '../../db/createDatabase';
+import { deletePairing, insertPairing, selectPairing } from '../../db/desktopQueries';
+import type { Pairing } from '../../db/model';
+import type { Device, SecretStore } from '../../platform/Dependencies';
+import { SECRET_BYTE_COUNT } from './protocol/pairingPayload';
+
+const DEVICE_ID_BYTE_COUNT = 16;
+
+export interface PairingWithSecret {
+  pairing: Pairing;
+  secret: string;
+}
+
+export interface PairingStore {
+  loadPairing(): Promise<PairingWithSecret | null>;
+  replacePairing(fields: Omit<Pairing, 'deviceId'>, secret: string): Promise<PairingWithSecret>;
+  removePairing(): Promise<void>;
+}
+
+interface PairingStoreOptions {
+  database: Database;
+  secretStore: SecretStore;
+  generateRandomBytes: Device['generateRandomBytes'];
+  onRemoved: (removed: PairingWithSecret) => void;
+}
+
+/** A pairing is a database row plus a secret. Access is serialized, because no transaction covers both stores. */
+export function createPairingStore(options: PairingStoreOptions): PairingStore {
+  const { database, secretStore, generateRandomBytes, onRemoved } = options;
+  const enqueueOperation = pLimit(1);
+  const generateHex = (byteCount: number) => bytesToHex(generateRandomBytes(byteCount));
+
+  async function deleteRow(current: PairingWithSecret): Promise<void> {
+    await database.runTransaction(deletePairing);
+    onRemoved(current);
+  }
+
+  async function loadPairing(): Promise<PairingWithSecret | null> {
+    const pairing = await selectPairing(database);
+    if (!pairing) return null;
+
+    const secret = await secretStore.getSecret();
+    if (secret !== null) return { pairing, secret };
+
+    // A restored device backup has the row but not the secret. Deleting its cloud files works with any key.
+    await deleteRow({ pairing, secret: generateHex(SECRET_BYTE_COUNT) });
+    return null;
+  }
+
+  async function replacePairing(fields: Omit<Pairing, 'deviceId'>, secret: string): Promise<PairingWithSecret> {
+    const current = await loadPairing();
+    // The desktop accepts a code once, so a second scan of it must keep the deviceId.
+    if (current?.secret === secret && isSameDestination(current.pairing, fields)) return current;
+
+    // In this order, an interruption never leaves a row beside another pairing's secret.
+    if (current) await deleteRow(current);
+    await secretStore.setSecret(secret);
+    const pairing = { ...fields, deviceId: generateHex(DEVICE_ID_BYTE_COUNT) };
+    await database.runTransaction((transaction) => insertPairing(transaction, pairing));
+    return { pairing, secret };
+  }
+
+  async function removePairing(): Promise<void> {
+    const current = await loadPairing();
+    if (current) await deleteRow(current);
+    await secretStore.deleteSecret();
+  }
+
+  return {
+    loadPairing: () => enqueueOperation(loadPairing),
+    replacePairing: (fields, secret) => enqueueOperation(replacePairing, fields, secret),
+    removePairing: () => enqueueOperation(removePairing),
+  };
+}
+
+function isSameDestination(pairing: Pairing, fields: Omit<Pairing, 'deviceId'>): boolean {
+  return pairing.desktopId === fields.desktopId && pairing.directoryUri === fields.directoryUri;
+}
