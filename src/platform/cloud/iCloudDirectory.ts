@@ -6,9 +6,10 @@ const SCOPE = CloudStorageScope.Documents;
 /** iCloud represents an undownloaded file NAME as `.NAME.icloud`. */
 const PLACEHOLDER_NAME_PATTERN = /^\.(.+)\.icloud$/;
 
-function getPlaceholderPath(filePath: string): string {
+/** Returns the path of the file and the path of its placeholder. */
+function getStoragePaths(filePath: string): string[] {
   const { parentPath, baseName } = splitPath(filePath);
-  return `${parentPath}/.${baseName}.icloud`;
+  return [filePath, `${parentPath}/.${baseName}.icloud`];
 }
 
 /** Resolves to null when `operation` rejects with `errorCode`. */
@@ -24,7 +25,7 @@ async function ignoreErrorCode<Result>(
   }
 }
 
-/** The Documents directory of the app's iCloud container. With no account, each call rejects with ERR_DIRECTORY_NOT_FOUND. */
+/** The app's directory in iCloud Drive. With no account, each call rejects with ERR_DIRECTORY_NOT_FOUND. */
 export const iCloudDirectory: CloudDirectory = {
   async listFileNames(directoryPath) {
     // readdir reports a missing directory and a failed read with the same code.
@@ -34,7 +35,9 @@ export const iCloudDirectory: CloudDirectory = {
   },
   async readFile(filePath) {
     // iOS downloads a newer version only on request. This starts the download, and a later read gets its content.
-    await ignoreErrorCode(CloudStorageErrorCode.FILE_NOT_DOWNLOADABLE, CloudStorage.triggerSync(filePath, SCOPE));
+    for (const path of getStoragePaths(filePath)) {
+      await ignoreErrorCode(CloudStorageErrorCode.FILE_NOT_DOWNLOADABLE, CloudStorage.triggerSync(path, SCOPE));
+    }
     return ignoreErrorCode(CloudStorageErrorCode.FILE_NOT_FOUND, CloudStorage.readFile(filePath, SCOPE));
   },
   async writeFile(filePath, content) {
@@ -42,7 +45,7 @@ export const iCloudDirectory: CloudDirectory = {
     await CloudStorage.writeFile(filePath, content, SCOPE);
   },
   async deleteFile(filePath) {
-    for (const path of [filePath, getPlaceholderPath(filePath)]) {
+    for (const path of getStoragePaths(filePath)) {
       // unlink reports a missing file and a failed deletion with the same code.
       if (await CloudStorage.exists(path, SCOPE)) await CloudStorage.unlink(path, SCOPE);
     }

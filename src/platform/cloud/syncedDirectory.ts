@@ -59,13 +59,7 @@ export function openSyncedDirectory(rootUri: string): CloudDirectory {
     const { parentPath, baseName } = splitPath(filePath);
     const parentUri = await findOrCreateDirectory(parentPath);
     const fileUri = await StorageAccessFramework.createFileAsync(parentUri, baseName, FILE_MIME_TYPE);
-    try {
-      await StorageAccessFramework.writeAsStringAsync(fileUri, content);
-    } catch (error) {
-      // The job store does not rewrite an existing file, so an empty one would block its job.
-      await StorageAccessFramework.deleteAsync(fileUri);
-      throw error;
-    }
+    await StorageAccessFramework.writeAsStringAsync(fileUri, content);
   }
 
   return {
