@@ -1,3 +1,18 @@
+export const CATEGORY_COLOR_NAMES = [
+  'rose',
+  'orange',
+  'amber',
+  'lime',
+  'emerald',
+  'teal',
+  'cyan',
+  'blue',
+  'indigo',
+  'violet',
+  'fuchsia',
+  'slate',
+] as const;
+
 /** Tailwind shades: 500 is stored, 400 is drawn in the dark theme and 700 in the light theme. */
 export const CATEGORY_COLORS = {
   rose: { stored: '#f43f5e', dark: '#fb7185', light: '#be123c' },
@@ -12,7 +27,7 @@ export const CATEGORY_COLORS = {
   violet: { stored: '#8b5cf6', dark: '#a78bfa', light: '#6d28d9' },
   fuchsia: { stored: '#d946ef', dark: '#e879f9', light: '#a21caf' },
   slate: { stored: '#64748b', dark: '#94a3b8', light: '#334155' },
-} as const;
+} as const satisfies Record<(typeof CATEGORY_COLOR_NAMES)[number], object>;
 
 /** Ionicons names. */
 export const CATEGORY_ICONS = [
