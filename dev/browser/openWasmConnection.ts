@@ -6,6 +6,12 @@ declare const sqlite3InitModule: typeof initializeSqlite;
 
 const SQLITE_SCRIPT_PATH = '/sqlite3.js';
 
+/**
+ * A write past localStorage's quota of 5 million characters leaves the database unreadable. This many 8 KiB pages
+ * fit together with their journal at two characters a byte, so SQLite reports SQLITE_FULL first.
+ */
+const MAX_PERSISTENT_PAGE_COUNT = 150;
+
 function loadScript(scriptPath: string): Promise<unknown> {
   return new Promise((resolve, reject) => {
     const script = document.createElement('script');
@@ -21,11 +27,14 @@ function toBindings(parameters: SqlValue[] = []): SqlValue[] | undefined {
   return parameters.length > 0 ? parameters : undefined;
 }
 
-/** expo-sqlite has no FTS5 on the web. A persistent database is in localStorage and limited by its quota. */
+/** expo-sqlite has no FTS5 on the web. A persistent database is in localStorage. */
 export async function openWasmConnection(isPersistent: boolean): Promise<SqlConnection> {
+  // The library warns at each start that OPFS, which the preview does not use, is unavailable.
+  Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
   await loadScript(SQLITE_SCRIPT_PATH);
   const { oo1, capi } = await sqlite3InitModule();
   const database = isPersistent ? new oo1.JsStorageDb('local') : new oo1.DB(':memory:');
+  if (isPersistent) database.exec(`PRAGMA max_page_count = ${MAX_PERSISTENT_PAGE_COUNT}`);
 
   return {
     selectRows: async <Row>(sql: string, parameters?: SqlValue[]) =>

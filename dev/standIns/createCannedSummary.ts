@@ -1,6 +1,6 @@
-import { MAX_SHORT_SUMMARY_LENGTH } from '../../src/db/model';
 import type { LongSummaryResult } from '../../src/services/summary/LocalSummarizer';
-import { collapseWhitespace, truncateText } from '../../src/utils/text';
+import { truncateSummary } from '../../src/services/summary/model/truncateSummary';
+import { collapseWhitespace } from '../../src/utils/text';
 import { findSampleArticleByText } from '../samples/sampleArticles';
 import { SAMPLE_CATEGORIES } from '../samples/sampleCategories';
 
@@ -11,7 +11,7 @@ export function createCannedSummary(text: string, categoryNames: string[]): Long
   const article = findSampleArticleByText(text);
   if (!article) {
     return {
-      shortSummary: truncateText(collapseWhitespace(text), MAX_SHORT_SUMMARY_LENGTH),
+      shortSummary: truncateSummary(collapseWhitespace(text)),
       paragraphs: text.split('\n\n').slice(0, OPENING_PARAGRAPH_COUNT),
       categoryName: null,
       tagNames: [],
