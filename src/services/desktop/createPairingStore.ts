@@ -32,9 +32,10 @@ export function createPairingStore(options: PairingStoreOptions): PairingStore {
   const enqueueOperation = pLimit(1);
   const generateHex = (byteCount: number) => bytesToHex(generateRandomBytes(byteCount));
 
-  async function deleteRow(current: PairingWithSecret): Promise<void> {
+  async function deleteRow(pairing: Pairing): Promise<void> {
     await database.runTransaction(deletePairing);
-    onRemoved(current);
+    // Deleting the cloud files decrypts nothing, so a random key opens the job store even when the secret is lost.
+    onRemoved({ pairing, secret: generateHex(SECRET_BYTE_COUNT) });
   }
 
   async function loadPairing(): Promise<PairingWithSecret | null> {
@@ -44,18 +45,18 @@ export function createPairingStore(options: PairingStoreOptions): PairingStore {
     const secret = await secretStore.getSecret();
     if (secret !== null) return { pairing, secret };
 
-    // A restored device backup has the row but not the secret. Deleting its cloud files works with any key.
-    await deleteRow({ pairing, secret: generateHex(SECRET_BYTE_COUNT) });
+    // A restored device backup has the row but not the secret.
+    await deleteRow(pairing);
     return null;
   }
 
   async function replacePairing(fields: Omit<Pairing, 'deviceId'>, secret: string): Promise<PairingWithSecret> {
     const current = await loadPairing();
     // The desktop accepts a code once, so a second scan of it must keep the deviceId.
-    if (current?.secret === secret && isSameDestination(current.pairing, fields)) return current;
+    if (current?.secret === secret && current.pairing.directoryUri === fields.directoryUri) return current;
 
     // In this order, an interruption never leaves a row beside another pairing's secret.
-    if (current) await deleteRow(current);
+    if (current) await deleteRow(current.pairing);
     await secretStore.setSecret(secret);
     const pairing = { ...fields, deviceId: generateHex(DEVICE_ID_BYTE_COUNT) };
     await database.runTransaction((transaction) => insertPairing(transaction, pairing));
@@ -63,8 +64,8 @@ export function createPairingStore(options: PairingStoreOptions): PairingStore {
   }
 
   async function removePairing(): Promise<void> {
-    const current = await loadPairing();
-    if (current) await deleteRow(current);
+    const pairing = await selectPairing(database);
+    if (pairing) await deleteRow(pairing);
     await secretStore.deleteSecret();
   }
 
@@ -73,8 +74,4 @@ export function createPairingStore(options: PairingStoreOptions): PairingStore {
     replacePairing: (fields, secret) => enqueueOperation(replacePairing, fields, secret),
     removePairing: () => enqueueOperation(removePairing),
   };
-}
-
-function isSameDestination(pairing: Pairing, fields: Omit<Pairing, 'deviceId'>): boolean {
-  return pairing.desktopId === fields.desktopId && pairing.directoryUri === fields.directoryUri;
 }
