@@ -19,7 +19,7 @@ export function getFileStats(filePath: string): Promise<Stats | null> {
   return catchMissingFile(stat(filePath));
 }
 
-/** Sync clients skip hidden `.tmp` files. */
+/** In the same directory, because a rename is atomic only within one volume. */
 function getTemporaryPath(filePath: string): string {
   return path.join(path.dirname(filePath), `.${path.basename(filePath)}.tmp`);
 }

@@ -19,14 +19,12 @@ const summarySchema = z.object({
 
 type SummaryOutput = z.infer<typeof summarySchema>;
 
-function parsePlainText(content: string): string {
-  if (isRefusal(content)) throw new GenerationError('refusal');
-  return textSchema.parse(content);
+function assertNoRefusal(text: string): void {
+  if (isRefusal(text)) throw new GenerationError('refusal');
 }
 
 function parsePlainTextSummary(content: string): SummaryOutput {
-  const summary = parsePlainText(content);
-  return { summary, paragraphs: summary.split('\n'), tags: [] };
+  return { summary: textSchema.parse(content), paragraphs: content.split('\n'), tags: [] };
 }
 
 function removeBlankItems(items: string[]): string[] {
@@ -51,11 +49,14 @@ function normalizeParagraphs(rawParagraphs: string[]): string[] {
 }
 
 export function parseNotes(content: string, mode: OutputMode): string {
-  return mode === 'guided' ? notesSchema.parse(JSON.parse(content)).notes : parsePlainText(content);
+  const notes = mode === 'guided' ? notesSchema.parse(JSON.parse(content)).notes : textSchema.parse(content);
+  assertNoRefusal(notes);
+  return notes;
 }
 
 export function parseSummary(content: string, options: SummaryOptions, mode: OutputMode): LongSummaryResult {
   const output = mode === 'guided' ? summarySchema.parse(JSON.parse(content)) : parsePlainTextSummary(content);
+  assertNoRefusal(output.summary);
   return {
     shortSummary: truncateSummary(output.summary),
     paragraphs: options.length === 'long' ? normalizeParagraphs(output.paragraphs) : [],
