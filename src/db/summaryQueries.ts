@@ -10,6 +10,8 @@ export interface PendingArticle {
   rowId: number;
 }
 
+type PageFields = Pick<Article, 'siteName' | 'readingMinutes' | 'excerpt'> & { title: string | null };
+
 const HAS_TEXT = 'EXISTS (SELECT 1 FROM article_texts WHERE article_row_id = row_id)';
 
 const PENDING_CONDITIONS = {
@@ -75,14 +77,16 @@ export async function resetFailures(transaction: Transaction, id: string): Promi
   );
 }
 
-/** Also clears failure_reason, because an earlier fetch error no longer describes the article. */
+/** A null `title` keeps the stored one. Also clears failure_reason, since an earlier fetch error no longer applies. */
 export async function updatePageFields(
   transaction: Transaction,
   id: string,
-  { title, siteName, readingMinutes, excerpt }: Pick<Article, 'title' | 'siteName' | 'readingMinutes' | 'excerpt'>,
+  { title, siteName, readingMinutes, excerpt }: PageFields,
 ): Promise<void> {
   await transaction.runStatement(
-    'UPDATE articles SET title = ?, site_name = ?, reading_minutes = ?, excerpt = ?, failure_reason = NULL WHERE id = ?',
+    `UPDATE articles SET title = coalesce(?, title), site_name = ?, reading_minutes = ?, excerpt = ?,
+       failure_reason = NULL
+     WHERE id = ?`,
     [title, siteName, readingMinutes, excerpt, id],
   );
 }

@@ -1,4 +1,4 @@
-import type { Database } from '../../db/createDatabase';
+import type { Database, Transaction } from '../../db/createDatabase';
 import { detachAllJobs, hasAttachedJobs, insertJob, selectPairing } from '../../db/desktopQueries';
 import { transitionSummaryState } from '../../db/summaryQueries';
 
@@ -6,14 +6,12 @@ import { transitionSummaryState } from '../../db/summaryQueries';
  * Hands a pending article with stored text to the desktop, without a cloud call: the next synchronization uploads it.
  * Resolves to false when the article or the pairing no longer exists.
  */
-export function createLocalJob(database: Database, articleId: string): Promise<boolean> {
-  return database.runTransaction(async (transaction) => {
-    if (!(await selectPairing(transaction))) return false;
-    if (!(await transitionSummaryState(transaction, articleId, 'pending', 'sentToDesktop'))) return false;
+export async function createLocalJob(transaction: Transaction, articleId: string): Promise<boolean> {
+  if (!(await selectPairing(transaction))) return false;
+  if (!(await transitionSummaryState(transaction, articleId, 'pending', 'sentToDesktop'))) return false;
 
-    await insertJob(transaction, articleId, Date.now());
-    return true;
-  });
+  await insertJob(transaction, articleId, Date.now());
+  return true;
 }
 
 /**

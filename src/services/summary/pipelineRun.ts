@@ -16,9 +16,6 @@ export interface PipelineRun extends PipelineDependencies {
   isModelSuspended: boolean;
 }
 
-/** `deferred` leaves the article pending with its failCount unchanged. */
-export type ArticleOutcome = 'done' | 'sentToDesktop' | 'failed' | 'deferred';
-
 export async function canFetchPages(run: PipelineRun): Promise<boolean> {
   return (await run.network.isOnline()) && run.consecutiveConnectionErrorCount < MAX_CONSECUTIVE_CONNECTION_ERRORS;
 }

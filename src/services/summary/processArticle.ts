@@ -3,12 +3,16 @@ import type { Database } from '../../db/createDatabase';
 import { transitionSummaryState } from '../../db/summaryQueries';
 import { createLocalJob } from '../desktop/localJobs';
 import { applySummaryResult } from './applySummaryResult';
-import { ensureArticleText } from './ensureArticleText';
 import { isModelFailureReason } from './isModelFailureReason';
-import { SummarizerError } from './LocalSummarizer';
+import { loadArticleText } from './loadArticleText';
+import { SummarizerError, type SummarizerErrorReason } from './LocalSummarizer';
 import { getModelVocabulary } from './modelVocabulary';
-import { selectRunSource, type ArticleOutcome, type PipelineRun } from './pipelineRun';
+import { selectRunSource, type PipelineRun } from './pipelineRun';
 import { recordSummaryFailure } from './recordSummaryFailure';
+import { storePageContent } from './storePageContent';
+
+/** `deferred` leaves the article pending with its failCount unchanged. */
+type ArticleOutcome = 'done' | 'sentToDesktop' | 'failed' | 'deferred';
 
 /** Returns a `summarizing` article to `pending` without counting a failure. */
 export async function releaseArticle(database: Database, articleId: string): Promise<void> {
@@ -20,7 +24,7 @@ export async function releaseArticle(database: Database, articleId: string): Pro
 async function handleModelError(
   run: PipelineRun,
   articleId: string,
-  { reason }: SummarizerError,
+  reason: SummarizerErrorReason,
 ): Promise<ArticleOutcome> {
   if (!isModelFailureReason(reason) || run.signal.aborted) {
     run.isModelSuspended = true;
@@ -33,18 +37,13 @@ async function handleModelError(
 
 async function summarizeOnDevice(run: PipelineRun, articleId: string, text: string): Promise<ArticleOutcome> {
   const { database, summarizer } = run;
-  const hasStarted = await database.runTransaction((transaction) =>
-    transitionSummaryState(transaction, articleId, 'pending', 'summarizing'),
-  );
-  if (!hasStarted) return 'deferred';
-
   try {
     const { categoryNames, existingTagNames } = await getModelVocabulary(database);
     const result = await summarizer.summarizeText(text, categoryNames, run.getLanguage(), existingTagNames);
     await database.runTransaction((transaction) => applySummaryResult(transaction, articleId, result, 'device'));
     return 'done';
   } catch (error) {
-    if (error instanceof SummarizerError) return handleModelError(run, articleId, error);
+    if (error instanceof SummarizerError) return handleModelError(run, articleId, error.reason);
     await releaseArticle(database, articleId);
     throw error;
   }
@@ -55,12 +54,16 @@ export async function processArticle(run: PipelineRun, articleId: string): Promi
   const article = await findArticleById(run.database, articleId);
   if (article?.summaryState !== 'pending') return 'deferred';
 
-  const textResult = await ensureArticleText(run, article);
-  if (textResult.outcome !== 'stored') return textResult.outcome;
-  if (run.signal.aborted) return 'deferred';
+  const textResult = await loadArticleText(run, article);
+  if (textResult.outcome !== 'loaded') return textResult.outcome;
 
-  const summarySource = await selectRunSource(run);
-  if (summarySource === 'device') return summarizeOnDevice(run, articleId, textResult.text);
-  if (summarySource === 'desktop' && (await createLocalJob(run.database, articleId))) return 'sentToDesktop';
-  return 'deferred';
+  const summarySource = run.signal.aborted ? null : await selectRunSource(run);
+  // One transaction for the page and the state, because each commit costs an fsync and a refetch of the screens.
+  const hasStarted = await run.database.runTransaction(async (transaction) => {
+    if (textResult.fetchedContent) await storePageContent(transaction, articleId, textResult.fetchedContent);
+    if (summarySource === 'desktop') return createLocalJob(transaction, articleId);
+    return summarySource === 'device' && transitionSummaryState(transaction, articleId, 'pending', 'summarizing');
+  });
+  if (!hasStarted) return 'deferred';
+  return summarySource === 'desktop' ? 'sentToDesktop' : summarizeOnDevice(run, articleId, textResult.text);
 }
