@@ -6,7 +6,7 @@ import type { MenuGroup, MenuItem } from './MenuGroup';
 export function createLibraryGroup(devTools: DevTools): MenuGroup {
   return {
     title: 'Library',
-    caption: 'In a browser, 10,000 articles need ?storage=memory.',
+    caption: 'Add ?storage=memory to the browser’s URL for 10,000 articles.',
     items: [
       { label: 'Load sample library', onPress: devTools.loadSampleLibrary },
       { label: 'Load 10,000 articles', onPress: () => devTools.loadGeneratedLibrary(10_000, 3000) },
