@@ -1,28 +1,36 @@
 import type { Article, ArticleTag } from './model';
 
-export type ArticleRow = Omit<Article, 'longSummary' | 'tags'> & {
+export interface ArticleRow {
   rowId: number;
-  longSummaryJson: string | null;
-  tagsJson: string;
-};
+  savedAt: number;
+  articleJson: string;
+}
 
-/** Selects an ArticleRow from `articles`. */
+interface ArticleJson extends Omit<Article, 'tags'> {
+  tags: { linkRowId: number; tag: ArticleTag }[];
+}
+
+/** Selects an ArticleRow from `articles`. A driver converts one JSON column faster than twenty plain ones. */
 export const ARTICLE_COLUMNS = `
-  articles.row_id AS rowId, articles.id, url, original_url AS originalUrl, title, site_name AS siteName,
-  saved_at AS savedAt, read_at AS readAt, category_id AS categoryId, category_source AS categorySource,
-  short_summary AS shortSummary, long_summary AS longSummaryJson, summary_source AS summarySource,
-  summary_state AS summaryState, fail_count AS failCount, failure_reason AS failureReason,
-  excerpt, reading_minutes AS readingMinutes, note,
-  (
-    SELECT json_group_array(json_object('id', tags.id, 'name', name, 'source', source) ORDER BY article_tags.row_id)
-    FROM article_tags JOIN tags ON tags.row_id = tag_row_id
-    WHERE article_tags.article_row_id = articles.row_id
-  ) AS tagsJson`;
+  row_id AS rowId, saved_at AS savedAt,
+  json_object(
+    'id', id, 'url', url, 'originalUrl', original_url, 'title', title, 'siteName', site_name,
+    'savedAt', saved_at, 'readAt', read_at, 'categoryId', category_id, 'categorySource', category_source,
+    'shortSummary', short_summary, 'longSummary', json(long_summary), 'summarySource', summary_source,
+    'summaryState', summary_state, 'failCount', fail_count, 'failureReason', failure_reason,
+    'excerpt', excerpt, 'readingMinutes', reading_minutes, 'note', note,
+    'tags', json((
+      SELECT json_group_array(
+        json_object('linkRowId', article_tags.row_id, 'tag', json_object('id', tags.id, 'name', name, 'source', source))
+      )
+      FROM article_tags JOIN tags ON tags.row_id = tag_row_id
+      WHERE article_row_id = articles.row_id
+    ))
+  ) AS articleJson`;
 
-export function parseArticleRow({ rowId, longSummaryJson, tagsJson, ...fields }: ArticleRow): Article {
-  return {
-    ...fields,
-    longSummary: longSummaryJson === null ? null : (JSON.parse(longSummaryJson) as string[]),
-    tags: JSON.parse(tagsJson) as ArticleTag[],
-  };
+export function parseArticleRow(row: ArticleRow): Article {
+  const article = JSON.parse(row.articleJson) as ArticleJson;
+  // An ORDER BY in the aggregate would make SQLite build a temporary B-tree for each article.
+  const links = article.tags.sort((first, second) => first.linkRowId - second.linkRowId);
+  return { ...article, tags: links.map((link) => link.tag) };
 }

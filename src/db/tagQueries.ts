@@ -1,7 +1,7 @@
 import type { Transaction } from './createDatabase';
 import type { AssignmentSource, Tag } from './model';
 import type { SqlReader } from './SqlConnection';
-import { JSON_LIST, RANDOM_ID, writeRows } from './statements';
+import { RANDOM_ID, writeRows } from './statements';
 
 export interface TagWithCount extends Tag {
   articleCount: number;
