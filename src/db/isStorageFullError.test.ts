@@ -4,7 +4,8 @@ it.each([
   ['better-sqlite3', 'database or disk is full'],
   ['sqlite-wasm', 'SQLITE_FULL: sqlite3 result code 13: database or disk is full'],
   ['expo-sqlite', "Calling the 'runAsync' function has failed\n→ Caused by: Error code 13: database or disk is full"],
-])('recognizes the message of %s', (_driver, message) => {
+  ['a file write', 'write failed: ENOSPC (No space left on device)'],
+])('recognizes the message of %s', (_source, message) => {
   expect(isStorageFullError(new Error(message))).toBe(true);
 });
 

@@ -1,6 +1,6 @@
-/** Drivers share no error class or code property, but each includes SQLite's own message for SQLITE_FULL. */
-const SQLITE_FULL_MESSAGE = 'database or disk is full';
+/** Drivers share no error class or code property, but each includes the standard text of SQLITE_FULL or ENOSPC. */
+const STORAGE_FULL_PATTERN = /database or disk is full|no space left on device/i;
 
 export function isStorageFullError(error: unknown): boolean {
-  return error instanceof Error && (error.message.includes(SQLITE_FULL_MESSAGE) || isStorageFullError(error.cause));
+  return error instanceof Error && (STORAGE_FULL_PATTERN.test(error.message) || isStorageFullError(error.cause));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FAILURE_REASONS, MAX_TEXT_LENGTH, SUMMARY_STATES } from '../../db/model';
-import { countCodePoints } from '../../utils/text';
+import { collapseWhitespace, countCodePoints } from '../../utils/text';
 import { isSystemCategoryName } from '../categories/categoryName';
 import { validateCategoryName } from '../categories/validateCategoryName';
 import { validateTagName } from '../tags/validateTagName';
@@ -12,9 +12,11 @@ export const MAX_IMPORT_BYTES = 300_000_000;
 
 const idSchema = z.string().regex(/^[^\p{Cc}\p{Cs}]+$/u);
 const tagNameSchema = z.string().refine((name) => validateTagName(name) === 'valid');
-const textSchema = z
-  .string()
-  .refine((text) => text.length <= MAX_TEXT_LENGTH || countCodePoints(text) <= MAX_TEXT_LENGTH);
+/** expo-sqlite ends a string at a NUL, which would drop the text after it. */
+const textSchema = z.string().transform((text) => text.replaceAll('\0', ''));
+const pageTextSchema = textSchema.refine(
+  (text) => text.length <= MAX_TEXT_LENGTH || countCodePoints(text) <= MAX_TEXT_LENGTH,
+);
 
 export const versionSchema = z.object({ version: z.number() });
 
@@ -44,25 +46,25 @@ export const articleEntrySchema = z.object({
   id: idSchema,
   url: z.string().trim(),
   originalUrl: z.string().trim().nullish(),
-  title: z.string(),
-  siteName: z.string().nullish(),
+  title: textSchema.transform(collapseWhitespace),
+  siteName: textSchema.nullish(),
   savedAt: timestampSchema,
   readAt: timestampSchema.nullish(),
   categoryId: idSchema,
   categorySource: z.enum(['auto', 'user']),
-  shortSummary: z.string().nullish(),
-  longSummary: z.array(z.string()).nullish(),
+  shortSummary: textSchema.nullish(),
+  longSummary: z.array(textSchema).nullish(),
   summarySource: z.enum(['device', 'desktop']).nullish(),
   summaryState: z.enum(SUMMARY_STATES),
   failCount: z.int().nonnegative(),
   failureReason: z.enum(FAILURE_REASONS).nullish(),
-  excerpt: z.string().nullish(),
+  excerpt: textSchema.nullish(),
   readingMinutes: z.int().nonnegative().nullish(),
-  note: z.string(),
+  note: textSchema,
   tags: z.array(tagNameSchema).nullish(),
   /** The names in `tags` that the model added. The others are the user's. */
   autoTags: z.array(z.string()).nullish(),
-  extractedText: textSchema.nullish(),
+  extractedText: pageTextSchema.nullish(),
 });
 
 export type ExportedArticle = Required<z.input<typeof articleEntrySchema>>;
