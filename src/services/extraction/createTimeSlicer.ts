@@ -1,0 +1,20 @@
+import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+
+/** Half of a frame at 60 Hz. */
+const TIME_SLICE_MS = 8;
+
+export interface TimeSlicer {
+  /** Yields to the event loop when TIME_SLICE_MS has passed since the last yield. */
+  yieldIfDue(): Promise<void>;
+}
+
+export function createTimeSlicer(): TimeSlicer {
+  let sliceStartTime = Date.now();
+  return {
+    async yieldIfDue() {
+      if (Date.now() - sliceStartTime < TIME_SLICE_MS) return;
+      await yieldToEventLoop();
+      sliceStartTime = Date.now();
+    },
+  };
+}
