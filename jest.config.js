@@ -10,6 +10,7 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: NATIVE_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpNativeMocks.ts'],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/helpers/emptyStyleSheet.ts' },
     transformIgnorePatterns: [`node_modules/(?!${REACT_NATIVE_PACKAGES}|${ESM_PACKAGES})`],

@@ -1,0 +1,79 @@
+import { act, configure, render, screen } from '@testing-library/react-native';
+import { AppState, Dimensions } from 'react-native';
+import { createMemoryBackupFiles } from '../../../dev/standIns/createMemoryBackupFiles';
+import { createMemoryDesktopCloud } from '../../../dev/standIns/createMemoryDesktopCloud';
+import { createMemorySecretStore } from '../../../dev/standIns/createMemorySecretStore';
+import { createSampleFetch } from '../../../dev/standIns/createSampleFetch';
+import { createStandInDevice } from '../../../dev/standIns/createStandInDevice';
+import { createStandInNetwork } from '../../../dev/standIns/createStandInNetwork';
+import { createStandInNotifications } from '../../../dev/standIns/createStandInNotifications';
+import { createStandInPermission } from '../../../dev/standIns/createStandInPermission';
+import { createStandInShareSource } from '../../../dev/standIns/createStandInShareSource';
+import { createStandInSummarizer } from '../../../dev/standIns/createStandInSummarizer';
+import { createStandInViews } from '../../../dev/standIns/createStandInViews';
+import { App } from '../../../src/App';
+import { openDatabase } from '../../../src/db/openDatabase';
+import { useLibraryFilterStore } from '../../../src/store/libraryFilterStore';
+import { useShareQueueStore } from '../../../src/store/shareQueueStore';
+import { createEmitter } from '../../../src/utils/createEmitter';
+import { openTestConnection } from '../openTestConnection';
+
+configure({ asyncUtilTimeout: 15_000 });
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+beforeEach(() => {
+  // The pipeline and the queries update the screens between a test's steps, as on a phone, and so outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  useLibraryFilterStore.setState(useLibraryFilterStore.getInitialState());
+  useShareQueueStore.setState(useShareQueueStore.getInitialState());
+});
+
+/** Returns a fresh install: real SQLite and a stand-in for each platform service. Nothing renders until launchApp. */
+export async function createTestApp() {
+  const connection = openTestConnection();
+  const network = createStandInNetwork();
+  const dependencies = {
+    openSqlConnection: jest.fn(async () => connection),
+    fetch: createSampleFetch(network, (url) => Promise.reject(new TypeError(`url ${url} is not a sample page`))),
+    network,
+    shareSource: createStandInShareSource(),
+    summarizer: createStandInSummarizer(),
+    desktopCloud: createMemoryDesktopCloud(),
+    secretStore: createMemorySecretStore(),
+    notifications: createStandInNotifications(),
+    cameraPermission: createStandInPermission(),
+    backupFiles: createMemoryBackupFiles(),
+    device: createStandInDevice(),
+    views: createStandInViews(network),
+  };
+
+  const appStateEmitter = createEmitter();
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation((_type, listener) => ({ remove: appStateEmitter.subscribe(listener) }));
+  const setAppState = (appState) => act(async () => appStateEmitter.emit(appState));
+  const renderApp = () => render(<App dependencies={dependencies} />);
+
+  async function launchApp() {
+    renderApp();
+    await screen.findAllByRole('tab');
+  }
+
+  return {
+    ...dependencies,
+    connection,
+    database: await openDatabase(connection),
+    renderApp,
+    launchApp,
+    setAppState,
+    async restartApp() {
+      screen.unmount();
+      await launchApp();
+    },
+    async returnToForeground() {
+      await setAppState('background');
+      await setAppState('active');
+    },
+    sendShare: (text, title = null) => act(async () => dependencies.shareSource.sendShare({ text, title })),
+  };
+}
