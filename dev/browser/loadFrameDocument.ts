@@ -1,6 +1,6 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { getEncoding } from 'encoding-sniffer/sniffer';
 import type { FetchFunction } from '../../src/platform/Dependencies';
+import { createTimeSlicer } from '../../src/services/extraction/createTimeSlicer';
+import { decodePage } from '../../src/services/extraction/decodePage';
 import { parseContentType } from '../../src/services/extraction/parseContentType';
 
 const ACTIVE_CONTENT_SELECTOR = 'script, iframe, object, embed, base, meta[http-equiv], link:not([rel~="stylesheet"])';
@@ -43,8 +43,7 @@ export async function loadFrameDocument(
   if (format === 'other') throw new TypeError(`A sandboxed frame cannot show Content-Type ${contentType}`);
 
   const bytes = new Uint8Array(await response.arrayBuffer());
-  const encoding = getEncoding(bytes, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8' });
-  const text = new TextDecoder(encoding).decode(bytes);
+  const text = await decodePage(bytes, charset, createTimeSlicer());
   const page = format === 'html' ? parseStaticHtml(text) : parsePlainText(text);
   page.head.prepend(
     Object.assign(page.createElement('base'), { href: response.url }),
