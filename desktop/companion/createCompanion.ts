@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import type { PairingPayload } from '../../src/services/desktop/protocol/pairingPayload';
 import type { LanguageModel } from '../../src/services/summary/model/LanguageModel';
-import { parseDirectoryInput, validateSyncedDirectory } from './cloudDirectories';
+import { getDirectoryStatus, parseDirectoryInput, validateSyncedDirectory } from './cloudDirectories';
 import type { CloudKind, CompanionStatus, DirectoryValidation, ModelStatus } from './CompanionStatus';
 import { createCloudScanner, createEmptyScan, type CloudScan, type QueuedJob } from './createCloudScanner';
 import { createJobRunner } from './createJobRunner';
@@ -33,6 +33,10 @@ export interface Companion {
   processQueuedJobs: (signal?: AbortSignal) => Promise<void>;
 }
 
+async function createInitialScan(cloudDirectory: string | null): Promise<CloudScan> {
+  return createEmptyScan(cloudDirectory === null ? 'notSet' : await getDirectoryStatus(cloudDirectory));
+}
+
 export async function createCompanion(options: CompanionOptions): Promise<Companion> {
   const { desktopName, model, stateDirectory, onError } = options;
   const stateStore = await openStateStore(stateDirectory);
@@ -40,7 +44,11 @@ export async function createCompanion(options: CompanionOptions): Promise<Compan
   const runExclusively = pLimit(1);
   const scanICloud = createScanner('iCloud', options.iCloudDirectory);
   let scanSyncedDirectory = createScanner('synced', stateStore.getState().syncedDirectory);
-  let scans = { iCloud: createEmptyScan('missing'), synced: createEmptyScan('notSet') };
+  // The first scan of a long queue is slow, so the window opens with the directories' statuses alone.
+  let scans = {
+    iCloud: await createInitialScan(options.iCloudDirectory),
+    synced: await createInitialScan(stateStore.getState().syncedDirectory),
+  };
   let modelStatus: ModelStatus = 'unsupported';
   let pairingCode = await createPairingCode(stateStore);
 
@@ -94,7 +102,7 @@ export async function createCompanion(options: CompanionOptions): Promise<Compan
     };
   }
 
-  await Promise.all([refreshModelStatus(), scanClouds()]);
+  await refreshModelStatus();
 
   return {
     getStatus,

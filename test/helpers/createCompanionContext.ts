@@ -45,7 +45,11 @@ export async function createCompanionContext(overrides: Partial<CompanionOptions
       await companion.scanClouds();
       await companion.processQueuedJobs();
     },
-    restartCompanion: () => createCompanion({ ...options, model: createStandInLanguageModel() }),
+    async restartCompanion() {
+      const restartedCompanion = await createCompanion({ ...options, model: createStandInLanguageModel() });
+      await restartedCompanion.scanClouds();
+      return restartedCompanion;
+    },
     getJobFilePath: (job: DesktopJob) => path.join(options.iCloudDirectory, getJobPath(job.deviceId, job.jobId)),
   };
 }
