@@ -78,13 +78,13 @@ CREATE TRIGGER decrement_tag_count AFTER DELETE ON article_tags BEGIN
 END;
 
 -- rowid is articles.row_id. The text arrives tokenized, so the tokenizer accepts every character of a token.
--- The prefix indexes serve the first two keystrokes of a search.
+-- The prefix index serves the first keystroke of a search and single CJK characters.
 CREATE VIRTUAL TABLE article_search USING fts5 (
   tokens,
   content = '',
   contentless_delete = 1,
-  prefix = '1 2',
-  tokenize = "unicode61 remove_diacritics 0 categories 'L* N* M* So Co' tokenchars '+#'"
+  prefix = 1,
+  tokenize = "unicode61 remove_diacritics 0 categories 'L* N* M* So' tokenchars '+#'"
 );
 CREATE TRIGGER delete_search_entry AFTER DELETE ON articles BEGIN
   DELETE FROM article_search WHERE rowid = old.row_id;

@@ -25,19 +25,19 @@ describe('pagination', () => {
   });
 
   it('has no next cursor when the last page is exactly full', async () => {
-    const page = await listArticles(await openLibraryWithIds(createIds(30)), ALL_ARTICLES_FILTER, null);
+    const page = await listArticles(await openLibraryWithIds(createIds(20)), ALL_ARTICLES_FILTER, null);
 
     expect(page.nextCursor).toBeNull();
   });
 
   it('continues after a cursor whose article has been deleted', async () => {
-    const database = await openLibraryWithIds(createIds(31));
+    const database = await openLibraryWithIds(createIds(21));
     const { nextCursor } = await listArticles(database, ALL_ARTICLES_FILTER, null);
 
-    await deleteArticle(database, 'article-29');
+    await deleteArticle(database, 'article-19');
 
     const page = await listArticles(database, ALL_ARTICLES_FILTER, nextCursor);
-    expect(page.articles).toMatchObject([{ id: 'article-30' }]);
+    expect(page.articles).toMatchObject([{ id: 'article-20' }]);
   });
 });
 
@@ -52,7 +52,9 @@ describe('keyword', () => {
     ['서울', '서울에서 만난 서점'],
     ['서울', '서울에서'.normalize('NFD')],
     ['猫', '黒猫の話'],
+    ['話', '黒猫の話'],
     ['电池', '电池回收指南'],
+    ['回收指南', '电池回收指南'],
     ['データ', 'ﾃﾞｰﾀﾍﾞｰｽ入門'],
     ['𠮷野', '𠮷野の桜'],
     ['東京　展覧会', '週末に東京で見る展覧会'],
@@ -81,6 +83,7 @@ describe('keyword', () => {
     ['电池', '电影里的池塘'],
     ['東京', '関東、京都'],
     ['東京', '関東 京都'],
+    ['東京都', '東京、京都'],
     ['東京', '関東vs京都'],
     ['서울', '집에서 울다'],
     ['バス', 'パスタ'],

@@ -9,7 +9,7 @@ import type { SqlReader } from '../../db/SqlConnection';
 
 export type { ArticleCursor, ArticleFilter, ArticlePage };
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 20;
 
 export const ALL_ARTICLES_FILTER: ArticleFilter = { keyword: '', categoryId: null, tagIds: [], unreadOnly: false };
 export const UNREAD_FILTER: ArticleFilter = { ...ALL_ARTICLES_FILTER, unreadOnly: true };
