@@ -1,7 +1,6 @@
 import type { ZodType } from 'zod';
 import { MAX_URL_LENGTH, type Category } from '../../db/model';
 import { UNCATEGORIZED_NAMES } from '../../i18n/languages';
-import { CATEGORY_ICONS, DEFAULT_CATEGORY_ICON } from '../../theme/categoryStyles';
 import { normalizeName } from '../../utils/normalizeName';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import type { ArticleSnapshot } from '../articles/ArticleSnapshot';
@@ -32,8 +31,7 @@ export function parseCategories(values: unknown[]): Category[] {
     if (categoriesById.has(entry.id)) throw createEntryError('categories', index, 'id');
 
     const name = entry.isSystem ? UNCATEGORIZED_NAMES.en : normalizeName(entry.name);
-    const icon = CATEGORY_ICONS.find((knownIcon) => knownIcon === entry.icon) ?? DEFAULT_CATEGORY_ICON;
-    categoriesById.set(entry.id, { ...entry, name, icon });
+    categoriesById.set(entry.id, { ...entry, name });
   }
   return [...categoriesById.values()].sort((first, second) => first.sortOrder - second.sortOrder);
 }
