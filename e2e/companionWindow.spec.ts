@@ -50,6 +50,30 @@ test('sets the synced directory', async ({ page, desktop }) => {
   await expect(page.getByRole('listitem').filter({ hasText: desktop.syncedDirectory })).toContainText('Available');
 });
 
+test('opens a dialog again after it was cancelled', async ({ page, desktop }) => {
+  await page.goto(desktop.windowUrl);
+  await page.getByRole('button', { name: 'Set folder' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.locator('dialog')).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Set folder' }).click();
+
+  await expect(page.getByLabel('Folder path')).toBeFocused();
+});
+
+test('keeps typed text while the status changes', async ({ page, desktop }) => {
+  await page.goto(desktop.windowUrl);
+  await page.getByRole('button', { name: 'Set folder' }).click();
+  await page.getByLabel('Folder path').fill('~/Sy');
+
+  desktop.model.setAvailability('turnedOff');
+  await desktop.companion.refreshModelStatus();
+  await page.getByText('Apple Intelligence is turned off').waitFor();
+  await page.keyboard.type('nc');
+
+  await expect(page.getByLabel('Folder path')).toHaveValue('~/Sync');
+});
+
 test('says so when the companion has stopped', async ({ page, desktop, contextMonitor }) => {
   contextMonitor.allowError(/net::ERR_CONNECTION_REFUSED/);
   await page.goto(desktop.windowUrl);

@@ -13,7 +13,7 @@ export interface DesktopFixture extends RunningCompanion, TemporaryDirectories {
 
 /** Runs the real companion on a stand-in model. The shared monitor accepts requests to the companion only. */
 export const test = baseTest.extend<{ desktop: DesktopFixture }>({
-  viewport: { width: 1160, height: 800 },
+  viewport: { width: 1160, height: 860 },
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   async desktop({}, provideFixture) {

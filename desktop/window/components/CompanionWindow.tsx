@@ -6,6 +6,7 @@ import { refreshStatus, windowStore } from '../companionApi';
 import { listNotices } from '../listNotices';
 import { formatMessage } from '../localization';
 import { DeviceSection } from './DeviceSection';
+import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { JobSection } from './JobSection';
 import { Notice } from './Notice';
@@ -16,12 +17,8 @@ const STATUS_INTERVAL_MS = 1000;
 
 function StoppedView() {
   return (
-    <main className="empty-state stopped" role="alert">
-      <span className="icon-ring">
-        <Icon name="moon" />
-      </span>
-      <h2>{formatMessage('stopped.title')}</h2>
-      <p>{formatMessage('stopped.body')}</p>
+    <main className="stopped" role="alert">
+      <EmptyState icon="moon" messagePrefix="stopped" />
     </main>
   );
 }

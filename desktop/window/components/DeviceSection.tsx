@@ -5,7 +5,7 @@ import type { DeviceStatus } from '../../companion/CompanionStatus';
 import { removeDevice } from '../companionApi';
 import { formatDate, formatMessage } from '../localization';
 import { Dialog } from './Dialog';
-import { Icon } from './Icon';
+import { EmptyState } from './EmptyState';
 import { Row } from './Row';
 import { Section } from './Section';
 
@@ -21,12 +21,8 @@ export function DeviceSection({ devices }: { devices: DeviceStatus[] }) {
     <div>
       <Section title={formatMessage('devices.title')}>
         {devices.length === 0 && (
-          <li className="empty-state">
-            <span className="icon-ring">
-              <Icon name="phone" />
-            </span>
-            <h3>{formatMessage('devices.empty.title')}</h3>
-            <p>{formatMessage('devices.empty.body')}</p>
+          <li>
+            <EmptyState icon="phone" messagePrefix="devices.empty" />
           </li>
         )}
         {devices.map((device) => (

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'hono/jsx/dom';
 
 import { renewPairingCode } from '../companionApi';
 import { formatMessage } from '../localization';
+import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 
 const COUNTDOWN_INTERVAL_MS = 250;
@@ -23,38 +24,38 @@ export function PairingCard({ expiresAt }: { expiresAt: number }) {
   }, []);
 
   return (
-    <section className="card pairing" aria-label={formatMessage('pairing.title')}>
-      <h2>{formatMessage('pairing.title')}</h2>
-      {isExpired ? (
-        <div key="expired" className="pairing-code expired" role="status">
-          <span className="icon-ring">
-            <Icon name="clock" />
-          </span>
-          <h3>{formatMessage('pairing.expired.title')}</h3>
-          <p>{formatMessage('pairing.expired.body')}</p>
-        </div>
-      ) : (
-        <div key="valid" className="pairing-code">
-          <img src={`pairing-code.svg?expiresAt=${expiresAt}`} alt={formatMessage('pairing.codeLabel')} />
-        </div>
-      )}
-      <div className="pairing-actions">
-        {!isExpired && (
-          <span className="badge countdown" role="timer">
-            <Icon name="clock" />
-            {formatMessage('pairing.countdown', { time: formatCountdown(remainingSeconds) })}
-          </span>
-        )}
-        <button className={isExpired ? 'button primary' : 'button compact'} onClick={() => void renewPairingCode()}>
-          <Icon name="refresh" />
-          {formatMessage('pairing.renew')}
-        </button>
+    <section aria-label={formatMessage('pairing.title')}>
+      <div className="section-header">
+        <h2>{formatMessage('pairing.title')}</h2>
       </div>
-      <ol className="steps">
-        {STEP_KEYS.map((key) => (
-          <li key={key}>{formatMessage(key)}</li>
-        ))}
-      </ol>
+      <div className="card pairing">
+        {isExpired ? (
+          <div key="expired" className="pairing-code expired" role="status">
+            <EmptyState icon="clock" messagePrefix="pairing.expired" />
+          </div>
+        ) : (
+          <div key="valid" className="pairing-code">
+            <img src={`pairing-code.svg?expiresAt=${expiresAt}`} alt={formatMessage('pairing.codeLabel')} />
+          </div>
+        )}
+        <div className="pairing-actions">
+          {!isExpired && (
+            <span className="badge countdown" role="timer">
+              <Icon name="clock" />
+              {formatMessage('pairing.countdown', { time: formatCountdown(remainingSeconds) })}
+            </span>
+          )}
+          <button className={isExpired ? 'button primary' : 'button compact'} onClick={() => void renewPairingCode()}>
+            <Icon name="refresh" />
+            {formatMessage('pairing.renew')}
+          </button>
+        </div>
+        <ol className="steps">
+          {STEP_KEYS.map((key) => (
+            <li key={key}>{formatMessage(key)}</li>
+          ))}
+        </ol>
+      </div>
     </section>
   );
 }

@@ -1,3 +1,5 @@
+import { en as phone } from '../../../src/i18n/translations/en';
+
 export const en = {
   cancel: 'Cancel',
   save: 'Save',
@@ -13,8 +15,8 @@ export const en = {
   'pairing.expired.title': 'This code has expired',
   'pairing.expired.body': 'Each code lasts 10 minutes and pairs one device.',
   'pairing.step.open': 'Open Moonmark on your phone or tablet.',
-  'pairing.step.navigate': 'Go to Settings → Data and linking → Desktop summaries.',
-  'pairing.step.scan': 'Tap Scan QR and point the camera at this code.',
+  'pairing.step.navigate': `Go to ${phone.tabs.settings} → ${phone.settings.dataAndLinking} → ${phone.pairing.title}.`,
+  'pairing.step.scan': `Tap ${phone.pairing.scan} and point the camera at this code.`,
 
   'status.title': 'This computer',
   'status.available': 'Available',

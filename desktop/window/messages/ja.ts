@@ -1,3 +1,4 @@
+import { ja as phone } from '../../../src/i18n/translations/ja';
 import type { Messages } from './en';
 
 export const ja: Messages = {
@@ -15,8 +16,8 @@ export const ja: Messages = {
   'pairing.expired.title': 'コードの期限が切れました',
   'pairing.expired.body': 'コードは10分間、1台に限り有効です。',
   'pairing.step.open': 'スマートフォンやタブレットでMoonmarkを開きます。',
-  'pairing.step.navigate': '「設定」→「データと連携」→「デスクトップ要約」を開きます。',
-  'pairing.step.scan': '「QRをスキャン」をタップして、このコードを読み取ります。',
+  'pairing.step.navigate': `「${phone.tabs.settings}」→「${phone.settings.dataAndLinking}」→「${phone.pairing.title}」を開きます。`,
+  'pairing.step.scan': `「${phone.pairing.scan}」をタップしてこのコードを読み取ります。`,
 
   'status.title': 'このコンピュータ',
   'status.available': '利用可能',

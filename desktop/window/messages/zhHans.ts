@@ -1,3 +1,4 @@
+import { zhHans as phone } from '../../../src/i18n/translations/zhHans';
 import type { Messages } from './en';
 
 export const zhHans: Messages = {
@@ -15,8 +16,8 @@ export const zhHans: Messages = {
   'pairing.expired.title': '二维码已过期',
   'pairing.expired.body': '每个二维码 10 分钟内有效，只能配对一台设备。',
   'pairing.step.open': '在手机或平板上打开 Moonmark。',
-  'pairing.step.navigate': '前往“设置”→“数据与连接”→“桌面摘要”。',
-  'pairing.step.scan': '轻点“扫描二维码”，将相机对准此二维码。',
+  'pairing.step.navigate': `${phone.tabs.settings} → ${phone.settings.dataAndLinking} → ${phone.pairing.title}`,
+  'pairing.step.scan': `轻点“${phone.pairing.scan}”并对准此码。`,
 
   'status.title': '这台电脑',
   'status.available': '可用',

@@ -1,3 +1,4 @@
+import { zhHant as phone } from '../../../src/i18n/translations/zhHant';
 import type { Messages } from './en';
 
 export const zhHant: Messages = {
@@ -15,8 +16,8 @@ export const zhHant: Messages = {
   'pairing.expired.title': 'QR 碼已過期',
   'pairing.expired.body': '每個 QR 碼 10 分鐘內有效，只能配對一部裝置。',
   'pairing.step.open': '在手機或平板上開啟 Moonmark。',
-  'pairing.step.navigate': '前往「設定」→「資料與連結」→「桌面摘要」。',
-  'pairing.step.scan': '點一下「掃描 QR 碼」，將相機對準此 QR 碼。',
+  'pairing.step.navigate': `${phone.tabs.settings} → ${phone.settings.dataAndLinking} → ${phone.pairing.title}`,
+  'pairing.step.scan': `點一下「${phone.pairing.scan}」並對準此碼。`,
 
   'status.title': '這部電腦',
   'status.available': '可使用',

@@ -47,6 +47,7 @@ body {
 
 :lang(ja) {
   line-break: strict;
+  word-break: auto-phrase;
 }
 
 h1,

@@ -123,7 +123,12 @@
   text-wrap: balance;
 }
 
+.empty-state p {
+  max-width: 400px;
+}
+
 .stopped {
+  display: grid;
   min-height: 60vh;
 }
 

@@ -23,14 +23,8 @@
 }
 
 .pairing-code.expired {
-  gap: 4px;
-  align-content: center;
-  justify-items: center;
-  padding: 24px;
   border: 1px solid var(--border);
   background: var(--surfaceSheet);
-  text-align: center;
-  text-wrap: balance;
 }
 
 .pairing-actions {
@@ -56,6 +50,7 @@
   padding-top: 18px;
   border-top: 1px solid var(--border);
   counter-reset: step;
+  text-wrap: balance;
 }
 
 .steps li {
