@@ -41,6 +41,19 @@ const stepArbitrary = fc.record({
   microtaskCount: fc.option(fc.nat(400), { freq: 2 }),
 });
 
+function createStep(actionName: ActionName, value: number) {
+  return { actionName, value, microtaskCount: null };
+}
+
+// Random steps alone too rarely build a desktop backlog, or change the AI status while there is one.
+const scenarioArbitrary = fc
+  .tuple(
+    fc.constantFrom([], [createStep('pairDesktop', 0), createStep('setModelStatus', 1)]),
+    fc.array(stepArbitrary, { maxLength: 120, size: 'max' }),
+    fc.nat(1).map((value) => [createStep('setModelStatus', value)]),
+  )
+  .map((stepGroups) => stepGroups.flat());
+
 async function advancePipeline(microtaskCount: number | null): Promise<void> {
   if (microtaskCount === null) return jest.advanceTimersByTimeAsync(10);
   for (let index = 0; index < microtaskCount; index++) await Promise.resolve();
@@ -116,7 +129,7 @@ afterEach(() => jest.useRealTimers());
 it(
   'never loses an article, overwrites a user choice or leaves a state stuck',
   async () => {
-    const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 150, size: 'max' }), async (steps) => {
+    const property = fc.asyncProperty(scenarioArbitrary, async (steps) => {
       const simulation = await createPipelineSimulation();
       try {
         for (const { actionName, value, microtaskCount } of steps) {
@@ -133,7 +146,7 @@ it(
       }
     });
 
-    await fc.assert(property, { seed: 20_270_109, numRuns: 50 });
+    await fc.assert(property, { seed: 20_270_109, numRuns: 60 });
   },
   PROPERTY_TIMEOUT_MS,
 );
