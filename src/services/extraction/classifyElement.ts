@@ -1,5 +1,7 @@
 import type { Element } from '@xmldom/xmldom';
 
+import { combinePatterns } from './combinePatterns';
+
 /**
  * What an element's markup says about its text.
  * - `content`: named as an article's body.
@@ -23,21 +25,20 @@ const KINDS_BY_TAG = new Map<string, ElementKind>([
   ['dialog', 'unrelated'],
 ]);
 
-const UNRELATED_NAME_PATTERN =
-  /\b(?:comments?|commentlist|disqus|respond|contentinfo|cookies?-*(?:banner|bar|box|notice|notification|law|message|consent|wall)|consent|gdpr|onetrust|(?:alert)?dialog|modal|popup|complementary)\b/;
-const PERIPHERAL_NAME_PATTERN = new RegExp(
-  `\\b(?:${[
-    'footer|nav|navbar|navigation|menu|breadcrumbs?|pagination|pager|toc|sidebar|masthead|banner',
-    'toolbar|tooltip|popover|btn|button|feedback|player|gallery|carousel|swiper',
-    'related\\w*|recommend\\w*|popular|trending|teaser|outbrain|taboola',
-    'share(?!able|d\\b|holder)\\w*|sharing|social|follow|newsletter|subscribe|subscription|signup|login|cta',
-    'ads?|advert\\w*|sponsor\\w*|promo\\w*',
-    'byline|author|bio|meta|date|timestamp|tags|caption|credits?|copyright|disclaimer|disclosure',
-  ].join('|')})\\b`,
-);
+const UNRELATED_NAME_PATTERN = combinePatterns([
+  /\b(?:comments?|commentlist|disqus|respond|contentinfo|complementary|(?:alert)?dialog|modal|popup)\b/,
+  /\b(?:cookies?-*(?:banner|bar|box|notice|notification|law|message|consent|wall)|consent|gdpr|onetrust)\b/,
+]);
+const PERIPHERAL_NAME_PATTERN = combinePatterns([
+  /\b(?:footer|nav|navbar|navigation|menu|breadcrumbs?|pagination|pager|toc|sidebar|masthead|banner)\b/,
+  /\b(?:toolbar|tooltip|popover|btn|button|feedback|player|gallery|carousel|swiper)\b/,
+  /\b(?:related\w*|recommend\w*|popular|trending|teaser|outbrain|taboola|ads?|advert\w*|sponsor\w*|promo\w*)\b/,
+  /\b(?:share(?!able|d\b|holder)\w*|sharing|social|follow|newsletter|subscribe|subscription|signup|login|cta)\b/,
+  /\b(?:byline|author|bio|meta|date|timestamp|tags|caption|credits?|copyright|disclaimer|disclosure)\b/,
+]);
 const CONTENT_NAME_PATTERN = /\b(?:article|entry|post|story|blog|news)-*(?:body|content|text)(?![\w-])/;
-/** Class names that describe a post's taxonomy or a state, not the element: `tag-social`, `has-sidebar`. */
-const MODIFIER_NAME_PATTERN = /(?:(?:^| )(?:tag|category)|\b(?:has|with|no|is))-\S+|\S*[:[]\S*/g;
+/** Class names that describe a taxonomy or a state, not the element: `tag-social`, `has-sidebar`, `md:nav`. */
+const MODIFIER_NAME_PATTERN = /(?:(?:^| )(?:tag|category)|\b(?:has|with|no|is|enable))-\S+|(?:^| )[^\s:[]*[:[]\S*/g;
 const SLUG_PATTERN = /^[a-z]+(?:-[a-z]+){4,}$/;
 /** React streams server-rendered content in hidden elements with such ids, and a script reveals them. */
 const STREAMED_ID_PATTERN = /^S:/;
@@ -62,8 +63,8 @@ export function isHiddenElement(element: Element): boolean {
 }
 
 /** An id generated from a heading, such as `sharing-files-with-a-team`, names a topic. */
-function isSlug(id: string, element: Element): boolean {
-  return isHeadingElement(element) || SLUG_PATTERN.test(id);
+function hasSlugId(element: Element): boolean {
+  return isHeadingElement(element) || SLUG_PATTERN.test(element.getAttribute('id') ?? '');
 }
 
 function classifyNames(names: string): ElementKind {
@@ -82,14 +83,7 @@ export function classifyElement(element: Element, kindsByNames: Map<string, Elem
   const tagKind = KINDS_BY_TAG.get(element.tagName);
   if (tagKind || element.attributes.length === 0) return tagKind ?? 'neutral';
 
-  const id = element.getAttribute('id');
-  const nameId = id && isSlug(id, element) ? null : id;
-  const names = [
-    element.getAttribute('class'),
-    nameId,
-    element.getAttribute('role'),
-    element.getAttribute('itemprop'),
-  ].join(' ');
+  const names = getElementNames(element, hasSlugId(element) ? ['class'] : ['class', 'id', 'role', 'itemprop']);
   const kind = kindsByNames.get(names) ?? classifyNames(names);
   kindsByNames.set(names, kind);
   return kind === 'neutral' && isHiddenElement(element) ? 'peripheral' : kind;

@@ -1,18 +1,9 @@
-import { isHeading, isLinkBlock, isParagraph, isProse, sumProseWeights, sumWeights } from './classifyBlock';
+import { isHeading, isLinkBlock, isParagraph, isProse, sumWeights } from './classifyBlock';
+import { getElementNames } from './classifyElement';
 import { classifyNotice } from './classifyNotice';
 import { combinePatterns } from './combinePatterns';
-import type { TextBlock } from './segmentPage';
-
-/** A label that introduces what follows an article. */
-const END_LABEL_PATTERN = combinePatterns([
-  /^(?:related(?: (?:articles?|posts?|stories|news|content|reading))?|you (?:may|might) also (?:like|enjoy)|most (?:read|popular))[:.…]*$/,
-  /^(?:more from .+|share this.*|(?:\d+ )?comments|leave a (?:reply|comment)|about the author|references):?$/,
-  /^[【■]?(?:関連(?:記事|リンク|ニュース)|おすすめ記事|人気記事|コメント(?:一覧)?|脚注)】?$/,
-  /^【?(?:(?:相[关關]|推[荐薦]|[热熱][门門]|延伸)(?:新[闻聞]|[阅閱][读讀]|文章|推[荐薦]|[报報][道導])|[参參]考(?:文[献獻]|[资資]料))[】：:]?$/,
-  /^\[?(?:(?:관련|추천|인기|많이 본) ?(?:기사|뉴스|글)|댓글|각주)\]?$/,
-]);
-const MAX_END_LABEL_WEIGHT = 50;
-const MIN_PROSE_FRACTION_BEFORE_END_LABEL = 0.6;
+import { removeTextAfterEndLabel } from './removeTextAfterEndLabel';
+import type { Container, TextBlock } from './segmentPage';
 
 /** Advertisement labels, cross-references, newsletter offers, and copyright and editor credits. */
 const BOILERPLATE_LINE_PATTERN = combinePatterns([
@@ -23,21 +14,23 @@ const BOILERPLATE_LINE_PATTERN = combinePatterns([
 ]);
 const MAX_BOILERPLATE_LINE_WEIGHT = 250;
 
+const PAYWALL_NAME_PATTERN = /pay-?wall|reg-?wall|premium|locked/i;
+const MEMBERSHIP_PATTERN =
+  /subscri|membership|a member\b|\b(?:sign|log) ?in\b|[会會][員员]|購読|[订訂][阅閱]|付[费費]|구독|회원/i;
+const MAX_PAYWALL_BLOCK_COUNT = 4;
 /** The most text that a paywall's offer adds after its notice. */
 const MAX_PAYWALL_OFFER_WEIGHT = 1000;
 /** Fragments at an edge are bylines and buttons up to this total weight; beyond it they are content, such as verse. */
 const MAX_EDGE_WEIGHT = 200;
 const STRUCTURED_TEXT_TAGS = new Set(['pre', 'blockquote', 'tr']);
 
-function removeTextAfterEndLabel(blocks: TextBlock[]): TextBlock[] {
-  const minProseWeight = sumProseWeights(blocks) * MIN_PROSE_FRACTION_BEFORE_END_LABEL;
-  let proseWeight = 0;
-  for (const [index, block] of blocks.entries()) {
-    const canBeEndLabel = proseWeight > minProseWeight && block.weight <= MAX_END_LABEL_WEIGHT;
-    if (canBeEndLabel && END_LABEL_PATTERN.test(block.text)) return blocks.slice(0, index);
-    if (isProse(block)) proseWeight += block.weight;
-  }
-  return blocks;
+/** Sites also give a paywall's name to the article's own paragraphs, so only a small box with that name counts. */
+function isPaywallNotice({ text, container }: TextBlock): boolean {
+  const box = container.element.tagName === 'div' ? container : (container.parent ?? container);
+  const isPaywallBox =
+    box.endIndex - box.startIndex <= MAX_PAYWALL_BLOCK_COUNT &&
+    PAYWALL_NAME_PATTERN.test(getElementNames(box.element, ['class', 'id']));
+  return (isPaywallBox && MEMBERSHIP_PATTERN.test(text)) || classifyNotice(text) === 'paywall';
 }
 
 /** Cuts at the first paywall notice that follows prose and is near the end. */
@@ -47,7 +40,7 @@ function removePaywall(blocks: TextBlock[]): TextBlock[] {
   let offerWeight = 0;
   for (const [index, block] of [...blocks.entries()].reverse()) {
     if (index <= firstProseIndex || offerWeight > MAX_PAYWALL_OFFER_WEIGHT) break;
-    if (classifyNotice(block.text) === 'paywall') endIndex = index;
+    if (isPaywallNotice(block)) endIndex = index;
     offerWeight += block.weight;
   }
   return blocks.slice(0, endIndex);
@@ -67,6 +60,14 @@ function removeLinkBlocks(blocks: TextBlock[]): TextBlock[] {
   });
 }
 
+/** Prose, structured text, or a short paragraph or list that is a sibling of prose. */
+function isContentBlock(block: TextBlock, proseParents: Set<Container | null>): boolean {
+  const { element, parent } = block.container;
+  if (isProse(block) || STRUCTURED_TEXT_TAGS.has(element.tagName)) return true;
+  if (element.tagName === 'li' && parent) return proseParents.has(parent.parent);
+  return isParagraph(block) && proseParents.has(parent);
+}
+
 function trimEdge(edgeBlocks: TextBlock[]): TextBlock[] {
   const fragments = edgeBlocks.filter((block) => !classifyNotice(block.text));
   return sumWeights(fragments) > MAX_EDGE_WEIGHT ? fragments : [];
@@ -75,12 +76,7 @@ function trimEdge(edgeBlocks: TextBlock[]): TextBlock[] {
 /** Removes the notices and fragments before the first block of body text and after the last. */
 function trimEdges(blocks: TextBlock[]): TextBlock[] {
   const proseParents = new Set(blocks.filter(isProse).map(({ container }) => container.parent));
-  const isBodyText = (block: TextBlock) => {
-    const { element, parent } = block.container;
-    const isContent =
-      isProse(block) || STRUCTURED_TEXT_TAGS.has(element.tagName) || (isParagraph(block) && proseParents.has(parent));
-    return isContent && !classifyNotice(block.text);
-  };
+  const isBodyText = (block: TextBlock) => isContentBlock(block, proseParents) && !classifyNotice(block.text);
 
   const startIndex = blocks.findIndex(isBodyText);
   if (startIndex === -1) return blocks.filter((block) => !isHeading(block) && !classifyNotice(block.text));

@@ -3,19 +3,18 @@ import { isProse, sumProseWeights, sumWeights } from './classifyBlock';
 import { getElementNames } from './classifyElement';
 import { classifyNotice, type NoticeKind } from './classifyNotice';
 import { combinePatterns } from './combinePatterns';
+import { listConsentButtons } from './listConsentButtons';
 import type { ParsedPage } from './parseHtml';
 import type { TextBlock } from './segmentPage';
 
 /** The more signs of a barrier a page has (1, 2 or 3), the more other text it can have and still be one. */
-const MAX_TEXT_WEIGHT_BY_SIGNAL_COUNT = [-1, 100, 600, 2000];
+const MAX_TEXT_WEIGHT_BY_SIGNAL_COUNT = [0, 100, 600, 2000];
 const MAX_BARRIER_TEXT_WEIGHT = Math.max(...MAX_TEXT_WEIGHT_BY_SIGNAL_COUNT);
 /** A notice after more prose than this interrupts an article; it does not replace it. */
 const MAX_PROSE_WEIGHT_BEFORE_NOTICE = 60;
 const MAX_INSPECTED_BLOCK_COUNT = 200;
-const MAX_INSPECTED_BUTTON_COUNT = 20;
 
 const CAPTCHA_WIDGET_PATTERN = /captcha|turnstile|challenge-(?:form|platform)|geetest/i;
-const CONSENT_BUTTON_PATTERN = /^\s*(?:i )?(?:accept|agree|allow all|reject)|同意|接受|동의|수락/i;
 
 export interface BarrierEvidence {
   page: ParsedPage;
@@ -63,11 +62,7 @@ const BARRIERS: Barrier[] = [
       /^before you continue|^(?:your )?(?:cookie |privacy )?(?:consent|privacy (?:choices|settings))$/,
       /^(?:続行する前に|在?您?[继繼][续續].{0,20}前|계속하기 전에)$|に移動する前に$|이동하기 전에$/,
     ]),
-    hasControl: (page) =>
-      page
-        .getElements('button')
-        .slice(0, MAX_INSPECTED_BUTTON_COUNT)
-        .some((button) => CONSENT_BUTTON_PATTERN.test(button.textContent ?? '')),
+    hasControl: (page) => listConsentButtons(page).length > 0,
   },
   { reason: 'noReadableText', noticeKinds: ['javaScript'] },
 ];
@@ -104,6 +99,6 @@ export function detectAccessBarrier(evidence: BarrierEvidence): FetchFailureReas
     return [hasNotice, titlePattern?.test(evidence.title ?? ''), hasControl?.(evidence.page)].filter(Boolean).length;
   });
   const signalCount = Math.max(...signalCounts);
-  const isBarrier = textWeight <= (MAX_TEXT_WEIGHT_BY_SIGNAL_COUNT[signalCount] ?? 0);
+  const isBarrier = signalCount > 0 && textWeight <= (MAX_TEXT_WEIGHT_BY_SIGNAL_COUNT[signalCount] ?? 0);
   return isBarrier ? (BARRIERS[signalCounts.indexOf(signalCount)]?.reason ?? null) : null;
 }

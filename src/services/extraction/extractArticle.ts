@@ -6,6 +6,7 @@ import { decodePage } from './decodePage';
 import { detectAccessBarrier } from './detectAccessBarrier';
 import type { FetchedPage } from './fetchPage';
 import { findContentUrl } from './findContentUrl';
+import { markConsentDialogs } from './markConsentDialogs';
 import { measureText } from './measureText';
 import { parseContentType } from './parseContentType';
 import { parseHtml, type ParsedPage } from './parseHtml';
@@ -62,9 +63,10 @@ async function convertHtmlToText(html: string, timeSlicer: TimeSlicer): Promise<
 
 /** A script renders such a page's content, so a dialog beside the empty element is not the whole page. */
 function hasEmptyApplicationRoot(page: ParsedPage): boolean {
-  return page
+  const applicationRoot = page
     .getElements('div')
-    .some((element) => !element.firstChild && APPLICATION_ROOT_ID_PATTERN.test(element.getAttribute('id') ?? ''));
+    .find((element) => APPLICATION_ROOT_ID_PATTERN.test(element.getAttribute('id') ?? ''));
+  return applicationRoot?.textContent?.trim() === '';
 }
 
 async function extractFromHtml(html: string, url: string, timeSlicer: TimeSlicer): Promise<ExtractedArticle> {
@@ -72,6 +74,7 @@ async function extractFromHtml(html: string, url: string, timeSlicer: TimeSlicer
   const metadata = readMetadata(page);
   const segments = await segmentPage(page.root, timeSlicer);
   const { title, headlineIndex } = selectTitle(metadata, segments.blocks, url);
+  markConsentDialogs(page, segments.blocks, headlineIndex);
   await timeSlicer.yieldIfDue();
   const selectedBlocks = selectArticleBlocks(segments, headlineIndex);
   await timeSlicer.yieldIfDue();

@@ -1,12 +1,12 @@
 import { isProse } from './classifyBlock';
 import type { ElementKind } from './classifyElement';
 import { scoreContainers } from './scoreContainers';
-import type { Container, PageSegments } from './segmentPage';
+import { containsBlock, type Container, type PageSegments } from './segmentPage';
 
 /** Markup can be wrong, so boilerplate lowers a score instead of excluding the container. */
 const CONFIDENCE_BY_KIND: Record<ElementKind, number> = { content: 1, neutral: 1, peripheral: 0.4, unrelated: 0.1 };
 /** Below this score, text in boilerplate is no article even on a page that has nothing else. */
-const MIN_BOILERPLATE_SCORE = 400;
+const MIN_BOILERPLATE_SCORE = 60;
 
 const CONTENT_NAME_FACTOR = 1.5;
 const ARTICLE_TAG_FACTOR = 1.3;
@@ -14,10 +14,6 @@ const BEFORE_HEADLINE_FACTOR = 0.5;
 /** The lead is the first full paragraph after the headline. */
 const LEAD_FACTOR = 1.8;
 const MIN_LEAD_WEIGHT = 100;
-
-function containsBlock({ startIndex, endIndex }: Container, blockIndex: number): boolean {
-  return startIndex <= blockIndex && blockIndex < endIndex;
-}
 
 /** A container has the lowest confidence of itself and its ancestors. A wrapper of the headline is not boilerplate. */
 function computeConfidences(containers: Container[], headlineIndex: number): Map<Container | null, number> {
@@ -56,12 +52,11 @@ export function findArticleContainer(segments: PageSegments, headlineIndex: numb
   let bestContainer: Container | null = null;
   let bestScore = 0;
   for (const container of segments.containers) {
-    const textScore = scores.get(container) ?? 0;
     const confidence = confidences.get(container) ?? 1;
+    const textScore = (scores.get(container) ?? 0) * confidence;
     if (textScore <= (confidence < 1 ? MIN_BOILERPLATE_SCORE : 0)) continue;
 
-    const score =
-      textScore * confidence * getMarkupFactor(container) * getPositionFactor(container, headlineIndex, leadIndex);
+    const score = textScore * getMarkupFactor(container) * getPositionFactor(container, headlineIndex, leadIndex);
     if (score > bestScore) {
       bestContainer = container;
       bestScore = score;

@@ -10,6 +10,7 @@ const MAX_FORWARDING_TEXT_WEIGHT = 300;
 /** A later refresh is a session timeout or a slide show, not a redirect. */
 const MAX_REFRESH_DELAY_SECONDS = 30;
 const REFRESH_PATTERN = /^([\d.]*)\s*[;,]\s*(?:url\s*=\s*)?(?:'([^']*)|"([^"]*)|(.*))/i;
+const MAX_INSPECTED_FRAME_COUNT = 50;
 const MAIN_FRAME_PATTERN = /main|content|article|body/i;
 
 interface ForwardingEvidence {
@@ -27,7 +28,10 @@ function parseRefreshTarget(refresh: string): string | undefined {
 
 /** Returns the `src` of each visible frame, first those named as the main one. */
 function listFrameSources(page: ParsedPage): (string | null)[] {
-  const frames = ['iframe', 'frame'].flatMap(page.getElements).filter((frame) => !isHiddenElement(frame));
+  const frames = ['iframe', 'frame']
+    .flatMap(page.getElements)
+    .slice(0, MAX_INSPECTED_FRAME_COUNT)
+    .filter((frame) => !isHiddenElement(frame));
   const mainFrames = frames.filter((frame) => MAIN_FRAME_PATTERN.test(getElementNames(frame, ['id', 'name', 'src'])));
   return [...mainFrames, ...frames].map((frame) => frame.getAttribute('src'));
 }

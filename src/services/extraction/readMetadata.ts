@@ -4,6 +4,7 @@ import { normalizeTitle } from '../../utils/normalizeTitle';
 import type { ParsedPage } from './parseHtml';
 
 const ARTICLE_TYPE_PATTERN = /Article|Posting|Report/;
+const MAX_LINKED_DATA_NODE_COUNT = 200;
 
 const optionalTextSchema = z.string().optional().catch(undefined);
 const graphSchema = z.object({ '@graph': z.array(z.unknown()) });
@@ -34,7 +35,10 @@ function parseLinkedDataNodes(json: string): unknown[] {
   try {
     // Publishers often leave raw line breaks inside strings, which JSON forbids.
     const value: unknown = JSON.parse(json.replace(/[\n\r\t]+/g, ' '));
-    return [value].flat().flatMap((node) => graphSchema.safeParse(node).data?.['@graph'] ?? [node]);
+    return [value]
+      .flat()
+      .slice(0, MAX_LINKED_DATA_NODE_COUNT)
+      .flatMap((node) => graphSchema.safeParse(node).data?.['@graph'] ?? [node]);
   } catch {
     return [];
   }
@@ -44,6 +48,7 @@ function findLinkedArticle(page: ParsedPage): LinkedArticle | undefined {
   return page
     .getElements('script')
     .flatMap((script) => parseLinkedDataNodes(script.textContent ?? ''))
+    .slice(0, MAX_LINKED_DATA_NODE_COUNT)
     .map((node) => linkedArticleSchema.safeParse(node).data)
     .find((node) => node?.articleBody || ARTICLE_TYPE_PATTERN.test(String(node?.['@type'])));
 }

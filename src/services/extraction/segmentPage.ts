@@ -40,6 +40,10 @@ export interface PageSegments {
   containers: Container[];
 }
 
+export function containsBlock({ startIndex, endIndex }: Container, blockIndex: number): boolean {
+  return startIndex <= blockIndex && blockIndex < endIndex;
+}
+
 /** A cell with only inline content joins its row; any other cell is part of a layout. */
 function isDataCell(element: Element): boolean {
   if (element.tagName !== 'td' && element.tagName !== 'th') return false;
@@ -104,7 +108,7 @@ class Segmenter implements DocumentVisitor {
     this.isLineEmpty = false;
     const renderedText = this.openPreformatted ? text.replace(/\r\n?/g, '\n') : text.replace(/\s{2,}|[^\S ]/g, ' ');
     this.pendingText += renderedText;
-    if (this.openLink) this.pendingLinkLength += renderedText.trim().length;
+    if (this.openLink && !this.openPreformatted) this.pendingLinkLength += renderedText.trim().length;
   }
 
   /** A heading's link to its own anchor leads nowhere else. */
@@ -133,6 +137,8 @@ class Segmenter implements DocumentVisitor {
       endIndex: this.blocks.length,
     };
     this.containers.push(this.container);
+    // An inline element around blocks is a wrapper, whatever its name, unless it is a link.
+    if (this.openLink?.tagName !== 'a') this.openLink = null;
     if (element.tagName === 'pre') this.openPreformatted ??= element;
   }
 

@@ -9,6 +9,7 @@ const MAX_COMPARED_HEADING_COUNT = 60;
 /** A declared title is often the `<h1>` reworded for search engines; a lower heading must all but equal it. */
 const MIN_H1_SIMILARITY = 0.4;
 const MIN_HEADING_SIMILARITY = 0.9;
+const MIN_DOCUMENT_TITLE_SIMILARITY = 0.2;
 const MIN_SITE_KEY_LENGTH = 3;
 /** The group makes `split` return the separators at the odd indexes. */
 const SEPARATOR_PATTERN = /( (?:[-–—·•»/:]|::) | ?[|｜] ?|(?:_|--?)(?=[\u3040-\uD7AF]))/;
@@ -60,6 +61,15 @@ function removeSiteName(title: string, siteKeys: string[], isDocumentTitle: bool
   return isDocumentTitle && lastSegment.length < leadingSegments.length ? leadingSegments : title;
 }
 
+/** A `<title>` that is unlike the social title is the name of the hosting platform. */
+function listDeclaredTitles({ socialTitle, headline, documentTitle }: PageMetadata): string[] {
+  const isPlatformName =
+    socialTitle &&
+    documentTitle &&
+    computeSimilarity(createBigrams(socialTitle), createBigrams(documentTitle)) < MIN_DOCUMENT_TITLE_SIMILARITY;
+  return [socialTitle, headline, isPlatformName ? null : documentTitle].filter((title) => title !== null);
+}
+
 function findSimilarHeading(headings: TextBlock[], titles: string[], minSimilarity: number): TextBlock | undefined {
   const firstSegments = titles.map((title) => title.split(SEPARATOR_PATTERN)[0] ?? '');
   const references = [...new Set([...titles, ...firstSegments])].map(createBigrams);
@@ -82,9 +92,9 @@ export function selectTitle(metadata: PageMetadata, blocks: TextBlock[], url: st
   const siteKeys = [metadata.siteName ?? '', host, ...host.split('.').slice(0, -1)].map(createComparisonKey);
   const isSiteName = (text: string) => siteKeys.includes(createComparisonKey(text));
 
-  const declaredTitles = [metadata.socialTitle, metadata.headline, metadata.documentTitle]
-    .filter((title) => title !== null)
-    .map((title) => removeSiteName(title, siteKeys, title === metadata.documentTitle));
+  const declaredTitles = listDeclaredTitles(metadata).map((title) =>
+    removeSiteName(title, siteKeys, title === metadata.documentTitle),
+  );
   const titles = declaredTitles.filter((title) => !isSiteName(title));
   const headings = blocks.filter((block) => isHeading(block) && block.text.length <= MAX_HEADLINE_LENGTH);
   const topHeadings = headings.filter((block) => block.container.element.tagName === 'h1' && !isSiteName(block.text));
@@ -100,7 +110,9 @@ export function selectTitle(metadata: PageMetadata, blocks: TextBlock[], url: st
           MIN_H1_SIMILARITY,
         ));
   return {
-    title: normalizeTitle(headline?.text.replace(PERMALINK_MARK_PATTERN, '') ?? titles[0] ?? declaredTitles[0]),
+    title: normalizeTitle(
+      headline?.text.replace(PERMALINK_MARK_PATTERN, '') ?? titles[0] ?? metadata.documentTitle ?? declaredTitles[0],
+    ),
     headlineIndex: headline ? blocks.indexOf(headline) : -1,
   };
 }

@@ -1,6 +1,8 @@
 import { toASCII } from 'punycode.js';
 
 const WEB_PROTOCOLS = ['http:', 'https:'];
+/** The DNS limit. It also keeps `toASCII` from throwing on overflow. */
+const MAX_HOSTNAME_LENGTH = 253;
 /** Soft hyphen, zero-width space, word joiner and variation selectors, which IDNA removes from a host. */
 const IGNORED_HOST_CHARACTER_PATTERN = /[\uFE00-\uFE0F\u00AD\u200B\u2060\uFEFF]/g;
 
@@ -18,7 +20,7 @@ function parseUrl(input: string, baseUrl?: string): URL | null {
  */
 export function parseWebUrl(input: string, baseUrl?: string): URL | null {
   const url = parseUrl(input.trim(), baseUrl);
-  if (!url || !WEB_PROTOCOLS.includes(url.protocol)) return null;
+  if (!url || !WEB_PROTOCOLS.includes(url.protocol) || url.hostname.length > MAX_HOSTNAME_LENGTH) return null;
 
   const hostname = toASCII(url.hostname.replace(IGNORED_HOST_CHARACTER_PATTERN, '').normalize('NFKC').toLowerCase());
   url.hostname = hostname;

@@ -33,6 +33,7 @@ it('accepts a URL of 8,192 characters', () => {
 it.each([
   ['a URL of 8,193 characters', createUrl(8193)],
   ['a URL of 50,000 characters in a sentence', `See ${createUrl(50_000)} today`],
+  ['text of more than 100,000 characters', 'a '.repeat(50_001)],
   ['a URL that exceeds the limit once encoded', `https://example.com/${'東'.repeat(1000)}`],
 ])('refuses %s', (_description, text) => {
   expect(validateLinkInput(text)).toEqual({ status: 'tooLong' });

@@ -3,6 +3,9 @@ import { hasUnsupportedScheme } from './findLink';
 import { parseSharedText } from './parseSharedText';
 import { parseWebUrl } from './parseWebUrl';
 
+/** Longer text is refused without a search for a link. */
+const MAX_INPUT_LENGTH = 100_000;
+
 export type LinkValidation =
   | { status: 'valid'; url: string; title: string | null }
   | { status: 'empty' | 'noLink' | 'unsupportedScheme' | 'tooLong' };
@@ -10,6 +13,7 @@ export type LinkValidation =
 /** Checks shared or typed `text`. A valid `url` is serialized as ASCII, the form that is stored and opened. */
 export function validateLinkInput(text: string): LinkValidation {
   if (text.trim() === '') return { status: 'empty' };
+  if (text.length > MAX_INPUT_LENGTH) return { status: 'tooLong' };
 
   const link = parseSharedText(text);
   const url = link && parseWebUrl(link.url)?.href;
