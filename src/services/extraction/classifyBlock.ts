@@ -5,6 +5,8 @@ const MAX_LINK_DENSITY = 0.6;
 const MAX_UNLINKED_WEIGHT = 80;
 const MIN_SENTENCE_WEIGHT = 30;
 const MIN_UNPUNCTUATED_WEIGHT = 120;
+/** A longer heading is a paragraph in large type. */
+const MAX_HEADING_WEIGHT = 200;
 const SENTENCE_END_PATTERN = /[.!?:…。！？：]["'”’»)）」』\]]*$/;
 
 export function isHeading(block: TextBlock): boolean {
@@ -22,7 +24,8 @@ export function isLinkBlock(block: TextBlock): boolean {
 
 /** Running text, as opposed to a heading, a label or a link. */
 export function isProse(block: TextBlock): boolean {
-  if (block.weight < MIN_SENTENCE_WEIGHT || isLinkBlock(block) || isHeading(block)) return false;
+  if (block.weight < MIN_SENTENCE_WEIGHT || isLinkBlock(block)) return false;
+  if (isHeading(block)) return block.weight > MAX_HEADING_WEIGHT;
   return block.weight >= MIN_UNPUNCTUATED_WEIGHT || SENTENCE_END_PATTERN.test(block.text);
 }
 

@@ -36,7 +36,7 @@ const PERIPHERAL_NAME_PATTERN = combinePatterns([
   /\b(?:share(?!able|d\b|holder)\w*|sharing|social|follow|newsletter|subscribe|subscription|signup|login|cta)\b/,
   /\b(?:byline|author|bio|meta|date|timestamp|tags|caption|credits?|copyright|disclaimer|disclosure)\b/,
 ]);
-const CONTENT_NAME_PATTERN = /\b(?:article|entry|post|story|blog|news)-*(?:body|content|text)(?![\w-])/;
+const CONTENT_NAME_PATTERN = /\b(?:article|entry|post|story|blog|news)-*(?:body|content|text|view)(?![\w-])/;
 /** Class names that describe a taxonomy or a state, not the element: `tag-social`, `has-sidebar`, `md:nav`. */
 const MODIFIER_NAME_PATTERN = /(?:(?:^| )(?:tag|category)|\b(?:has|with|no|is|enable))-\S+|(?:^| )[^\s:[]*[:[]\S*/g;
 const SLUG_PATTERN = /^[a-z]+(?:-[a-z]+){4,}$/;

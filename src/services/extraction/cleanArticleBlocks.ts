@@ -88,7 +88,7 @@ function trimEdges(blocks: TextBlock[]): TextBlock[] {
   ];
 }
 
-const CLEANING_STEPS = [removeTextAfterEndLabel, removePaywall, removeLinkBlocks, removeBoilerplateLines, trimEdges];
+const CLEANING_STEPS = [removeTextAfterEndLabel, removeLinkBlocks, removePaywall, removeBoilerplateLines, trimEdges];
 
 /** Removes the text in an article's container that is not the article. */
 export function cleanArticleBlocks(blocks: TextBlock[]): TextBlock[] {

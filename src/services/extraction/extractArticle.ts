@@ -98,7 +98,7 @@ async function extractFromHtml(html: string, url: string, timeSlicer: TimeSlicer
   // A barrier's own title must not replace the shared one.
   if (barrierReason && !isScriptRendered) return createResult({ failureReason: barrierReason });
 
-  const contentUrl = findContentUrl({ page, url, refresh, articleBlocks });
+  const contentUrl = findContentUrl({ page, url, refresh, pageBlocks: segments.blocks, articleBlocks });
   if (contentUrl) return createResult({ title, siteName, contentUrl });
 
   const usesDescription = barrierReason !== null || (proseWeight === 0 && exceedsVisibleText(description));

@@ -1,5 +1,6 @@
 import { isProse } from './classifyBlock';
 import type { ElementKind } from './classifyElement';
+import { findRepeatedTeasers } from './findRepeatedTeasers';
 import { scoreContainers } from './scoreContainers';
 import { containsBlock, type Container, type PageSegments } from './segmentPage';
 
@@ -16,11 +17,17 @@ const LEAD_FACTOR = 1.8;
 const MIN_LEAD_WEIGHT = 100;
 
 /** A container has the lowest confidence of itself and its ancestors. A wrapper of the headline is not boilerplate. */
-function computeConfidences(containers: Container[], headlineIndex: number): Map<Container | null, number> {
+function computeConfidences(
+  containers: Container[],
+  teasers: Set<Container>,
+  headlineIndex: number,
+): Map<Container | null, number> {
   const confidences = new Map<Container | null, number>();
   for (const container of containers) {
     const wrapsHeadline = containsBlock(container, headlineIndex) && container.element.tagName !== 'header';
-    const ownConfidence = wrapsHeadline ? 1 : CONFIDENCE_BY_KIND[container.kind];
+    const ownConfidence = wrapsHeadline
+      ? 1
+      : CONFIDENCE_BY_KIND[container.kind === 'neutral' && teasers.has(container) ? 'peripheral' : container.kind];
     confidences.set(container, Math.min(ownConfidence, confidences.get(container.parent) ?? 1));
   }
   return confidences;
@@ -38,8 +45,9 @@ function getPositionFactor(container: Container, headlineIndex: number, leadInde
 
 /** Returns the container that most likely holds the article, or null when none has text of its own. */
 export function findArticleContainer(segments: PageSegments, headlineIndex: number): Container | null {
-  const scores = scoreContainers(segments);
-  const confidences = computeConfidences(segments.containers, headlineIndex);
+  const teasers = findRepeatedTeasers(segments);
+  const scores = scoreContainers(segments, teasers);
+  const confidences = computeConfidences(segments.containers, teasers, headlineIndex);
   const leadIndex = segments.blocks.findIndex(
     (block, index) =>
       headlineIndex !== -1 &&

@@ -18,6 +18,7 @@ interface ForwardingEvidence {
   url: string;
   /** The content of `<meta http-equiv="refresh">`. */
   refresh: string;
+  pageBlocks: TextBlock[];
   articleBlocks: TextBlock[];
 }
 
@@ -37,7 +38,7 @@ function listFrameSources(page: ParsedPage): (string | null)[] {
 }
 
 /** For a page without an article of its own, returns the target of its meta refresh or its same-origin frame. */
-export function findContentUrl({ page, url, refresh, articleBlocks }: ForwardingEvidence): string | null {
+export function findContentUrl({ page, url, refresh, pageBlocks, articleBlocks }: ForwardingEvidence): string | null {
   if (sumWeights(articleBlocks) > MAX_FORWARDING_TEXT_WEIGHT) return null;
 
   const baseUrl = parseWebUrl(page.getElements('base')[0]?.getAttribute('href') ?? url, url)?.href;
@@ -48,7 +49,7 @@ export function findContentUrl({ page, url, refresh, articleBlocks }: Forwarding
 
   const refreshUrl = resolveOtherPage(parseRefreshTarget(refresh));
   if (refreshUrl) return refreshUrl.href;
-  if (sumProseWeights(articleBlocks) > 0) return null;
+  if (sumProseWeights(articleBlocks) > 0 || sumProseWeights(pageBlocks) > MAX_FORWARDING_TEXT_WEIGHT) return null;
 
   const origin = parseWebUrl(url)?.origin;
   return (

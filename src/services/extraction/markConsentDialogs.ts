@@ -8,6 +8,7 @@ import { containsBlock, type Container, type TextBlock } from './segmentPage';
 /** How many levels below a dialog's element its notice and its buttons can be. */
 const MAX_DIALOG_DEPTH = 4;
 const MAX_DIALOG_BLOCK_COUNT = 4;
+const PAGE_TAGS = new Set(['html', 'body', 'main', 'article']);
 const COOKIE_PATTERN = /cookie|クッキー|쿠키/i;
 
 function collectAncestors(buttons: Node[]): Set<Node> {
@@ -26,6 +27,7 @@ function findDialog(notice: TextBlock, buttonAncestors: Set<Node>): Container | 
   let container: Container | null = notice.container;
   for (let depth = 0; container && depth < MAX_DIALOG_DEPTH; depth += 1) {
     if (container.endIndex - container.startIndex > MAX_DIALOG_BLOCK_COUNT) return null;
+    if (PAGE_TAGS.has(container.element.tagName)) return null;
     if (buttonAncestors.has(container.element)) return container;
     container = container.parent;
   }

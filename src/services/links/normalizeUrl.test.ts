@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 // Expo installs this implementation as the global URL on a phone.
 import { URL as PhoneUrl } from 'whatwg-url-minimum';
 
