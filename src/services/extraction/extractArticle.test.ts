@@ -115,6 +115,10 @@ describe('markup', () => {
     );
   });
 
+  it('decodes a character reference that spans two chunks', async () => {
+    expect(await extractText(`<p>${'&amp;'.repeat(10_000)}</p>`)).toBe('&'.repeat(10_000));
+  });
+
   it('keeps a short list at the end', async () => {
     expect(await extractText(`${ARTICLE_HTML}<ul><li>Seat</li><li>Berth</li></ul>`)).toBe(
       `${ARTICLE_TEXT}\n\nSeat\n\nBerth`,

@@ -66,6 +66,12 @@ it.each([
   });
 });
 
+it('decodes character references in the URL of a frame', async () => {
+  const pages = { '/a': '<iframe src="/b?id=1&amp;page=2&copy=3"></iframe>', '/b?id=1&page=2&copy=3': ARTICLE_PAGE };
+
+  expect((await loadPages(pages)).text).toBe(ARTICLE_TEXT);
+});
+
 it('follows a refresh and then a frame', async () => {
   const pages = { '/a': createRefreshPage('0;url=/b'), '/b': '<iframe src="/c"></iframe>', '/c': ARTICLE_PAGE };
 

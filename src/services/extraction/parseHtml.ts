@@ -1,7 +1,8 @@
 import { DOMImplementation, type Element } from '@xmldom/xmldom';
-import { Parser } from 'htmlparser2';
+import { Parser, type Handler } from 'htmlparser2';
 
 import type { TimeSlicer } from './createTimeSlicer';
+import { decodeAttributeEntities, decodeEntities } from './decodeEntities';
 
 const CHUNK_LENGTH = 8192;
 /** Bounds memory for 5 MB of nothing but tags. The document ends at this count. */
@@ -16,6 +17,8 @@ const SKIPPED_TAGS = new Set(
 const RETAINED_ATTRIBUTES = new Set(
   'id class role style hidden aria-hidden itemprop href src type name property content http-equiv'.split(' '),
 );
+/** The values that become text or a request's URL. */
+const DECODED_ATTRIBUTES = new Set(['content', 'src']);
 
 export interface ParsedPage {
   root: Element;
@@ -27,6 +30,14 @@ function isSkipped(tagName: string, attributes: Record<string, string>): boolean
   return SKIPPED_TAGS.has(tagName) && !(tagName === 'script' && /ld\+json/i.test(attributes.type ?? ''));
 }
 
+function copyAttributes(attributes: Record<string, string>, element: Element): void {
+  for (const name in attributes) {
+    if (!RETAINED_ATTRIBUTES.has(name)) continue;
+    const source = attributes[name] ?? '';
+    element.setAttribute(name, DECODED_ATTRIBUTES.has(name) ? decodeAttributeEntities(source) : source);
+  }
+}
+
 /** Builds an xmldom document from htmlparser2's events, because xmldom's own parser throws on malformed HTML. */
 export async function parseHtml(html: string, timeSlicer: TimeSlicer): Promise<ParsedPage> {
   const document = new DOMImplementation().createDocument(null, '');
@@ -36,33 +47,58 @@ export async function parseHtml(html: string, timeSlicer: TimeSlicer): Promise<P
   const ancestors: Element[] = [];
   let parent = root;
   let skippedDepth = 0;
+  let preformattedDepth = 0;
   let elementCount = 0;
+  let pendingText = '';
+  let followsBlankText = false;
 
-  const parser = new Parser({
+  /** Text is buffered, because a chunk boundary can split a character reference. */
+  function flushText(): void {
+    if (pendingText === '') return;
+    const isBlank = pendingText.trim() === '';
+    // Indentation between tags is most of the text nodes, and a run of it renders as one space.
+    if (!isBlank || !followsBlankText || preformattedDepth > 0) {
+      parent.appendChild(
+        document.createTextNode(parent.tagName === 'script' ? pendingText : decodeEntities(pendingText)),
+      );
+    }
+    followsBlankText = isBlank;
+    pendingText = '';
+  }
+
+  const handler: Partial<Handler> = {
     onopentag(tagName, attributes) {
       if (skippedDepth > 0 || isSkipped(tagName, attributes)) {
         skippedDepth += 1;
         return;
       }
+      flushText();
       const element = document.createElement(tagName);
-      for (const name in attributes) {
-        if (RETAINED_ATTRIBUTES.has(name)) element.setAttribute(name, attributes[name] ?? '');
-      }
+      copyAttributes(attributes, element);
       if (!elementsByTag.has(tagName)) elementsByTag.set(tagName, []);
       elementsByTag.get(tagName)?.push(element);
       elementCount += 1;
+      if (tagName === 'pre') preformattedDepth += 1;
       parent.appendChild(element);
       ancestors.push(parent);
       parent = element;
     },
     ontext(text) {
-      if (skippedDepth === 0) parent.appendChild(document.createTextNode(text));
+      if (skippedDepth === 0) pendingText += text;
     },
-    onclosetag() {
-      if (skippedDepth > 0) skippedDepth -= 1;
-      else parent = ancestors.pop() ?? root;
+    onclosetag(tagName) {
+      if (skippedDepth > 0) {
+        skippedDepth -= 1;
+        return;
+      }
+      flushText();
+      if (tagName === 'pre') preformattedDepth -= 1;
+      parent = ancestors.pop() ?? root;
     },
-  });
+    onend: flushText,
+  };
+  // Without decodeEntities the tokenizer skips text and attribute values with indexOf instead of a loop.
+  const parser = new Parser(handler, { decodeEntities: false });
 
   for (let offset = 0; offset < html.length && elementCount < MAX_ELEMENT_COUNT; offset += CHUNK_LENGTH) {
     parser.write(html.slice(offset, offset + CHUNK_LENGTH));
