@@ -81,7 +81,7 @@ const config: ExpoConfig = {
     // Modifications run in reverse order, so these see the output of the library plugins below.
     './plugins/withoutPushEntitlement',
     ['./plugins/withShareExtensionName', mapLanguages((strings) => strings.shareExtensionName)],
-    './plugins/withWebViewMetricsOptOut',
+    './plugins/withoutGoogleMetrics',
     ['./plugins/withAndroidAccentColor', { light: THEMES.light.colors.accent, dark: THEMES.dark.colors.accent }],
     ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: true } }],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],

@@ -108,6 +108,10 @@ void test('Android opts out of WebView metrics', () => {
   assertIncludes(manifest, 'android:name="android.webkit.WebView.MetricsOptOut" android:value="true"');
 });
 
+void test('Android removes the service through which ML Kit uploads metrics', () => {
+  assertIncludes(manifest, 'backends.TransportBackendDiscovery" tools:node="remove"');
+});
+
 void test('Android receives shared text', () => {
   assertIncludes(manifest, '<action android:name="android.intent.action.SEND"/><data android:mimeType="text/plain"/>');
 });
