@@ -105,3 +105,12 @@ it('does not notify an unsubscribed listener', async () => {
 
   expect(listener).not.toHaveBeenCalled();
 });
+
+it('serializes the transactions of two Database objects on one connection', async () => {
+  const connection = openTestConnection();
+  const runSlowTransaction = () => createDatabase(connection).runTransaction(yieldToEventLoop);
+
+  const results = await Promise.allSettled([runSlowTransaction(), runSlowTransaction()]);
+
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled']);
+});

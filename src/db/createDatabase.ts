@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { createEmitter, type Unsubscribe } from '../utils/createEmitter';
 import type { SqlConnection, SqlReader } from './SqlConnection';
 
@@ -11,9 +11,13 @@ export interface Database extends SqlReader {
   subscribeToCommits(listener: () => void): Unsubscribe;
 }
 
+/** Android can remount the app while earlier work still uses the connection, so both must share one queue. */
+const queuesByConnection = new WeakMap<SqlConnection, LimitFunction>();
+
 /** Serializes all access to `connection`. expo-sqlite's own transaction helpers take no lock or drop foreign keys. */
 export function createDatabase(connection: SqlConnection): Database {
-  const enqueueOperation = pLimit(1);
+  const enqueueOperation = queuesByConnection.get(connection) ?? pLimit(1);
+  queuesByConnection.set(connection, enqueueOperation);
   const commitEmitter = createEmitter();
 
   async function executeTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {

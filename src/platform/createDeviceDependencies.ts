@@ -1,4 +1,5 @@
 import { onDeviceModel } from '../../modules/on-device-model';
+import type { SqlConnection } from '../db/SqlConnection';
 import { createLocalSummarizer } from '../services/summary/model/createLocalSummarizer';
 import { backupFiles } from './backupFiles';
 import { cameraPermission } from './cameraPermission';
@@ -13,8 +14,13 @@ import { shareSource } from './shareSource';
 import { deviceViews } from './views/deviceViews';
 
 export function createDeviceDependencies(): Dependencies {
+  let sqlConnection: SqlConnection | undefined;
+
   return {
-    openSqlConnection,
+    async openSqlConnection() {
+      sqlConnection ??= await openSqlConnection();
+      return sqlConnection;
+    },
     // Expo's runtime replaces the global with expo/fetch, which streams the response body.
     fetch,
     network: networkMonitor,

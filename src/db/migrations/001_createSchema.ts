@@ -42,6 +42,7 @@ CREATE INDEX articles_by_category ON articles (category_id, saved_at);
 CREATE INDEX unread_articles ON articles (saved_at) WHERE read_at IS NULL;
 CREATE INDEX unread_articles_by_category ON articles (category_id, saved_at) WHERE read_at IS NULL;
 CREATE INDEX pending_articles ON articles (saved_at) WHERE summary_state = 'pending';
+CREATE INDEX unfetched_articles ON articles (saved_at) WHERE summary_state = 'pending' AND excerpt IS NULL;
 CREATE INDEX summarizing_articles ON articles (saved_at) WHERE summary_state = 'summarizing';
 CREATE INDEX sent_to_desktop_articles ON articles (saved_at) WHERE summary_state = 'sentToDesktop';
 
