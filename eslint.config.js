@@ -36,6 +36,8 @@ function restrictImports(files, upperLayers, ...otherPatterns) {
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const HERMES_MISSING_PROPERTIES = [
   { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'signal', property: 'reason' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },

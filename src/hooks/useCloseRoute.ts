@@ -4,5 +4,10 @@ import { StackActions, useNavigation, useRoute } from '@react-navigation/native'
 export function useCloseRoute(): () => void {
   const navigation = useNavigation();
   const route = useRoute();
-  return () => navigation.dispatch({ ...StackActions.pop(), source: route.key, target: navigation.getState()?.key });
+
+  return () => {
+    const stackState = navigation.getState();
+    if (!stackState?.routes.some(({ key }) => key === route.key)) return;
+    navigation.dispatch({ ...StackActions.pop(), source: route.key, target: stackState.key });
+  };
 }

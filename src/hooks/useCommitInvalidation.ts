@@ -1,26 +1,23 @@
 import { useQueryClient } from '@tanstack/react-query';
-import pLimit from 'p-limit';
 import { useEffect } from 'react';
+import { coalesceCalls } from '../utils/coalesceCalls';
 import { DATABASE_QUERY_KEY } from './useDatabaseQuery';
 import { useServices } from './useServices';
 
-/** Refetches database queries after every commit. Commits during a refetch share one further refetch. */
+const QUERY_FILTERS = { queryKey: [DATABASE_QUERY_KEY] };
+
+/** Refetches the database queries after every commit. */
 export function useCommitInvalidation(): void {
   const { database } = useServices();
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    const enqueueRefetch = pLimit(1);
-    const filters = { queryKey: [DATABASE_QUERY_KEY] };
-
     async function refetchQueries() {
       // invalidateQueries alone would keep a first read that started before the commit.
-      await queryClient.cancelQueries(filters);
-      await queryClient.invalidateQueries(filters);
+      await queryClient.cancelQueries(QUERY_FILTERS);
+      await queryClient.invalidateQueries(QUERY_FILTERS);
     }
 
-    return database.subscribeToCommits(() => {
-      if (enqueueRefetch.pendingCount === 0) void enqueueRefetch(refetchQueries);
-    });
+    return database.subscribeToCommits(coalesceCalls(refetchQueries));
   }, [database, queryClient]);
 }

@@ -21,7 +21,6 @@ export function useReminder() {
   }
 
   return {
-    isLoaded: settings !== undefined && status !== undefined,
     isEnabled: settings?.reminderEnabled === true && status === 'granted',
     isDenied,
     time: settings?.reminderTime,

@@ -1,25 +1,40 @@
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UNREAD_FILTER } from '../services/articles/listArticles';
+import { countArticles, UNREAD_FILTER } from '../services/articles/listArticles';
 import { createReminderScheduler } from '../services/reminder/createReminderScheduler';
-import { useArticleCount } from './articleQueries';
+import { getSettings } from '../services/settings/settings';
+import { coalesceCalls } from '../utils/coalesceCalls';
 import { showToast } from '../utils/ui/showToast';
-import { useReminder } from './useReminder';
+import { usePermission } from './usePermission';
 import { useServices } from './useServices';
 
 /** A scheduled notification's text is fixed, so it is replaced when the unread count or the language changes. */
 export function useReminderScheduling(): void {
   const { t } = useTranslation();
-  const { notifications } = useServices();
+  const { database, notifications } = useServices();
   const scheduler = useMemo(() => createReminderScheduler(notifications), [notifications]);
-  const { isLoaded, isEnabled, time } = useReminder();
-  const unreadCount = useArticleCount(UNREAD_FILTER);
+  const permissionStatus = usePermission('notifications', notifications.permission).status;
 
   useEffect(() => {
-    if (!isLoaded || time === undefined || unreadCount === undefined) return;
-    const text = { title: t('reminder.title'), body: t('reminder.body', { count: unreadCount }) };
-    scheduler
-      .synchronizeReminder({ isEnabled, time, unreadCount, ...text })
-      .catch(() => showToast({ message: t('reminder.schedulingFailed'), tone: 'error' }));
-  }, [scheduler, isLoaded, isEnabled, time, unreadCount, t]);
+    if (permissionStatus === undefined) return;
+
+    async function synchronizeReminder() {
+      const { reminderEnabled, reminderTime } = await getSettings(database);
+      const unreadCount = await countArticles(database, UNREAD_FILTER);
+      await scheduler.synchronizeReminder({
+        isEnabled: reminderEnabled && permissionStatus === 'granted',
+        time: reminderTime,
+        unreadCount,
+        title: t('reminder.title'),
+        body: t('reminder.body', { count: unreadCount }),
+      });
+    }
+
+    const requestSynchronization = coalesceCalls(() =>
+      synchronizeReminder().catch(() => showToast({ message: t('reminder.schedulingFailed'), tone: 'error' })),
+    );
+    requestSynchronization();
+    // Not a query: its updates need timers, which Android pauses when a saved share returns to the source app.
+    return database.subscribeToCommits(requestSynchronization);
+  }, [database, scheduler, permissionStatus, t]);
 }

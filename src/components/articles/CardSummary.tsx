@@ -17,7 +17,7 @@ export function CardSummary({ article }: { article: Article }) {
     return (
       <Animated.View entering={wasDoneOnMount ? undefined : FadeIn}>
         <AppText variant="body" color={article.readAt === null ? 'textSecondary' : 'textMuted'}>
-          {article.shortSummary}
+          {article.shortSummary ?? article.longSummary?.[0]}
         </AppText>
       </Animated.View>
     );

@@ -10,6 +10,8 @@ import { IconButton } from '../ui/IconButton';
 import { SortOffer } from './SortOffer';
 import { SuggestionChips } from './SuggestionChips';
 
+const MAX_SUGGESTION_COUNT = 5;
+
 /** Appears while the user has no categories, and then stays until the user leaves Home, so that several can be added. */
 export function CategorySuggestionCard() {
   const { t } = useTranslation();
@@ -31,7 +33,7 @@ export function CategorySuggestionCard() {
             {t('home.suggestionMessage')}
           </AppText>
         </View>
-        <SuggestionChips maxCount={6} />
+        <SuggestionChips maxCount={MAX_SUGGESTION_COUNT} />
         <View className="absolute right-1 top-1">
           <IconButton
             icon="close"

@@ -17,7 +17,7 @@ const TABS = [
   { routeName: 'Settings', labelKey: 'tabs.settings', icon: 'settings' },
 ] as const;
 
-const WIDTH_WITHOUT_LABEL = 290;
+const WIDTH_WITHOUT_LABEL = 293;
 const MAX_LABEL_WIDTH = 76;
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {

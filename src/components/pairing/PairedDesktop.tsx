@@ -68,7 +68,7 @@ export function PairedDesktop({ pairing, onScan }: { pairing: Pairing; onScan: (
         <DisclosureRow
           leading={<IconTile icon="qr-code" />}
           title={t('pairing.scan')}
-          value={t('pairing.pairAnother')}
+          description={t('pairing.pairAnother')}
           onPress={onScan}
         />
         <DisclosureRow

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast } from '../../utils/ui/errorMessages';
 import { usePairing } from '../../hooks/pairingQueries';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
@@ -18,6 +17,7 @@ export function PairingConfirmation({ payload, scannedAt }: PairingScan) {
     desktopCloud: { selectDirectory },
   } = useServices();
   const [directoryUri, setDirectoryUri] = useState<string | null>(null);
+  const [wasDirectoryRefused, setWasDirectoryRefused] = useState(false);
   // Read once, because the new pairing is committed before this sheet closes.
   const [replacedPairing] = useState(usePairing());
 
@@ -27,10 +27,11 @@ export function PairingConfirmation({ payload, scannedAt }: PairingScan) {
   }
 
   if (selectDirectory && directoryUri === null) {
-    const pickDirectory = () => void selectDirectory().then(setDirectoryUri, showErrorToast);
+    const pickDirectory = () => void selectDirectory().then(setDirectoryUri, () => setWasDirectoryRefused(true));
     return (
       <Sheet
         title={t('pairing.directoryTitle')}
+        errorMessage={wasDirectoryRefused ? t('pairing.directoryRefused') : null}
         footer={<Button icon="folder-open-outline" label={t('pairing.chooseDirectory')} onPress={pickDirectory} />}
       >
         <DesktopHeading title={payload.desktopName} message={t('pairing.directoryMessage')} />

@@ -41,6 +41,14 @@ export function ExportSheet() {
         title={t('export.readyTitle')}
         message={t('export.readyMessage', { count: result.articleCount })}
       />
+      {result.exceedsImportLimit && (
+        <Notice
+          icon="warning"
+          color="warning"
+          title={t('export.tooLargeTitle')}
+          message={t('export.tooLargeMessage')}
+        />
+      )}
       {result.omittedTextCount > 0 && (
         <Notice
           icon="cut"

@@ -323,6 +323,8 @@ export const en = {
       'To limit the file size, {{count, number}} older article has no saved page text. Everything else is included.',
     omittedMessage_other:
       'To limit the file size, {{count, number}} older articles have no saved page text. Everything else is included.',
+    tooLargeTitle: 'Too large to import in one piece',
+    tooLargeMessage: 'The file is complete, but Moonmark imports files of up to 300 MB. Keep this device’s library.',
     failedTitle: 'The backup couldn’t be made',
     failedMessage: 'Your library is unchanged. Check that this device has free space, then try again.',
   },
@@ -375,7 +377,8 @@ export const en = {
       signIn: { title: 'Use the same iCloud account', description: 'Turn on iCloud Drive on both devices.' },
       syncDirectory: {
         title: 'Pick a synced folder',
-        description: 'On the Mac, choose a folder that your cloud keeps in sync with this device.',
+        description:
+          'Mirror a folder between this device and your Mac with a sync app, and set it in Moonmark on the Mac.',
       },
       scanCode: { title: 'Scan the code on the Mac', description: 'Each phone or tablet is paired separately.' },
     },
@@ -394,7 +397,9 @@ export const en = {
       },
     },
     directoryTitle: 'Choose the synced folder',
-    directoryMessage: 'Pick the same folder that you set in Moonmark on this Mac.',
+    directoryMessage: 'Pick the folder on this device that syncs with the one you set in Moonmark on this Mac.',
+    directoryRefused:
+      'That location can’t be used. Pick a folder in this device’s own storage that a sync app mirrors to your Mac.',
     chooseDirectory: 'Choose folder',
     confirmTitle: 'Pair with this Mac?',
     confirmMessage: 'It will receive the link, title and text of articles that need a summary.',
@@ -403,7 +408,7 @@ export const en = {
     replaceTitle: 'This replaces {{name}}',
     replaceMessage: 'Waiting articles start over. Summaries you already have are kept.',
     pairedOn: 'Paired on {{date}}',
-    pairAnother: 'Pair another Mac',
+    pairAnother: 'Pair again, or switch to another Mac.',
     connection: {
       checking: { title: 'Checking the connection', message: 'Looking for an answer from your Mac in your cloud.' },
       connected: { title: 'Connected', message: 'Summaries arrive while the Mac is awake with Moonmark open.' },

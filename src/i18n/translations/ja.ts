@@ -308,6 +308,8 @@ export const ja: Translation = {
     omittedTitle: '一部の本文を省略しました',
     omittedMessage_other:
       'ファイルサイズを抑えるため、古い記事{{count, number}}件の本文は含まれません。それ以外はすべて含まれます。',
+    tooLargeTitle: '一度に読み込めないサイズです',
+    tooLargeMessage: 'ファイルは完全ですが、読み込めるのは300 MBまでです。この端末のライブラリは残しておいてください。',
     failedTitle: 'バックアップを作成できません',
     failedMessage: 'ライブラリは変更されていません。空き容量を確認して、もう一度お試しください。',
   },
@@ -360,7 +362,7 @@ export const ja: Translation = {
       signIn: { title: '同じiCloudアカウントを使う', description: '両方でiCloud Driveをオンにします。' },
       syncDirectory: {
         title: '同期フォルダを選ぶ',
-        description: 'この端末とクラウドで同期しているフォルダをMacで指定します。',
+        description: '同期アプリでこの端末とMacのフォルダを同期し、MacのMoonmarkで指定します。',
       },
       scanCode: { title: 'Macのコードをスキャン', description: 'ペアリングは端末ごとに行います。' },
     },
@@ -379,7 +381,9 @@ export const ja: Translation = {
       },
     },
     directoryTitle: '同期フォルダを選択',
-    directoryMessage: 'このMacのMoonmarkで指定したものと同じフォルダを選んでください。',
+    directoryMessage: 'このMacのMoonmarkで指定したフォルダと同期している、端末内のフォルダを選んでください。',
+    directoryRefused:
+      'この場所は使えません。同期アプリでMacと同期している、端末のストレージ内のフォルダを選んでください。',
     chooseDirectory: 'フォルダを選択',
     confirmTitle: 'ペアリングしますか？',
     confirmMessage: '要約が必要な記事のリンク、タイトル、本文がこのMacに送られます。',
@@ -388,7 +392,7 @@ export const ja: Translation = {
     replaceTitle: '{{name}}と置き換えます',
     replaceMessage: '待機中の記事は最初からやり直します。作成済みの要約は残ります。',
     pairedOn: '{{date}}にペアリング',
-    pairAnother: '別のMac',
+    pairAnother: '再ペアリング、または別のMacに切り替えます。',
     connection: {
       checking: { title: '接続を確認中', message: 'クラウドでMacからの応答を確認しています。' },
       connected: { title: '接続済み', message: 'MacでMoonmarkを開いている間に要約が届きます。' },

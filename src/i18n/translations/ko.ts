@@ -292,6 +292,8 @@ export const ko: Translation = {
     omittedTitle: '일부 본문은 제외했어요',
     omittedMessage_other:
       '파일 크기를 줄이려고 오래된 글 {{count, number}}개의 본문은 뺐어요. 나머지는 모두 들어 있어요.',
+    tooLargeTitle: '한 번에 가져오기에는 너무 커요',
+    tooLargeMessage: '파일은 온전하지만 300MB까지만 가져올 수 있어요. 이 기기의 보관함을 그대로 두세요.',
     failedTitle: '백업을 만들지 못했어요',
     failedMessage: '보관함은 그대로예요. 저장 공간을 확인한 뒤 다시 시도해 주세요.',
   },
@@ -344,7 +346,7 @@ export const ko: Translation = {
       signIn: { title: '같은 iCloud 계정 사용하기', description: '두 기기 모두 iCloud Drive를 켜 주세요.' },
       syncDirectory: {
         title: '동기화 폴더 고르기',
-        description: '클라우드로 이 기기와 동기화되는 폴더를 Mac에서 지정해 주세요.',
+        description: '동기화 앱으로 이 기기와 Mac의 폴더를 동기화하고 Mac의 Moonmark에서 지정해 주세요.',
       },
       scanCode: { title: 'Mac의 코드 스캔하기', description: '휴대폰과 태블릿은 각각 페어링해요.' },
     },
@@ -357,7 +359,8 @@ export const ko: Translation = {
       expired: { title: '만료된 코드예요', message: '코드는 10분 동안 유효해요. Mac에서 새 코드를 띄워 주세요.' },
     },
     directoryTitle: '동기화 폴더 선택',
-    directoryMessage: '이 Mac의 Moonmark에서 지정한 것과 같은 폴더를 골라 주세요.',
+    directoryMessage: '이 Mac의 Moonmark에서 지정한 폴더와 동기화되는 이 기기의 폴더를 골라 주세요.',
+    directoryRefused: '사용할 수 없는 위치예요. 동기화 앱으로 Mac과 동기화하는 기기 저장소의 폴더를 골라 주세요.',
     chooseDirectory: '폴더 선택',
     confirmTitle: '이 Mac과 페어링할까요?',
     confirmMessage: '요약이 필요한 글의 링크, 제목, 본문이 이 Mac으로 전송돼요.',
@@ -366,7 +369,7 @@ export const ko: Translation = {
     replaceTitle: '{{name}} 대신 사용해요',
     replaceMessage: '기다리던 글은 처음부터 다시 처리해요. 이미 받은 요약은 그대로 남아요.',
     pairedOn: '{{date}}에 페어링',
-    pairAnother: '다른 Mac 페어링',
+    pairAnother: '다시 페어링하거나 다른 Mac으로 바꿔요.',
     connection: {
       checking: { title: '연결을 확인하는 중', message: '클라우드에서 Mac의 응답을 찾고 있어요.' },
       connected: { title: '연결됨', message: 'Mac에서 Moonmark가 열려 있는 동안 요약이 도착해요.' },
