@@ -1,3 +1,4 @@
+import './browser/preview.css';
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 import { createDevEnvironment } from './createDevEnvironment';
