@@ -1,3 +1,4 @@
+import { i18n } from '../../src/i18n/i18n';
 import type { NetworkMonitor } from '../../src/platform/Dependencies';
 import type { PageViewProps } from '../../src/platform/NativeViews';
 import type { HostAdapters } from '../HostAdapters';
@@ -16,6 +17,9 @@ function simulateForeground(): void {
 }
 
 export function createBrowserAdapters(network: NetworkMonitor, isStoragePersistent: boolean): HostAdapters {
+  // The browser selects regional Han glyphs by the document's language.
+  i18n.on('languageChanged', (language) => document.documentElement.setAttribute('lang', language));
+
   const pageFetch = createSampleFetch(network, createProxyFetch(fetch));
 
   function PageView(props: PageViewProps) {

@@ -4,14 +4,19 @@ body {
   font-synthesis: none;
 }
 
-/* A phone gives the CJK fallback font the weight of the Inter file. A browser needs the weight stated. */
-.font-inter-medium {
-  font-weight: 500 !important;
+/* A phone gives the CJK fallback font the weight of the Inter file. A browser needs the weight and the font stated. */
+.font-inter-semibold {
+  font-family: Inter_600SemiBold, 'Noto Sans CJK JP', sans-serif !important;
+  font-weight: 700 !important;
 }
 
-.font-inter-semibold,
 .font-inter-bold {
+  font-family: Inter_700Bold, 'Noto Sans CJK JP', sans-serif !important;
   font-weight: 700 !important;
+}
+
+:lang(ko) {
+  word-break: keep-all;
 }
 
 /* Text fields draw their own focus border. */

@@ -67,7 +67,7 @@ it('4. keeps the category that the user chose and adds tags', async () => {
   app.summarizer.setResult({ categoryName: 'Science', tagNames: ['oceans'] });
   await app.launchApp();
 
-  await app.sendShare(SEAGRASS_ARTICLE.url);
+  app.sendShare(SEAGRASS_ARTICLE.url);
   await pressControl('radio', 'Work');
   await pressButton('Save');
 

@@ -19,7 +19,7 @@ const LONG_URL = `https://a.example/${'a'.repeat(8000)}`;
 describe('share sheet', () => {
   it('shows a share that launched the app', async () => {
     const app = await createTestApp();
-    await app.sendShare('https://a.example/1', 'First');
+    app.sendShare('https://a.example/1', 'First');
 
     app.renderApp();
 
@@ -31,7 +31,7 @@ describe('share sheet', () => {
     app.openSqlConnection.mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
     app.renderApp();
     await screen.findByText('Your library can’t be opened');
-    await app.sendShare('https://a.example/1', 'First');
+    app.sendShare('https://a.example/1', 'First');
 
     await pressButton('Retry');
 
@@ -40,8 +40,8 @@ describe('share sheet', () => {
 
   it.each(['Save', 'Close'])('shows the second of two shares after %s on the first', async (buttonName) => {
     const app = await launchEmptyApp();
-    await app.sendShare('https://a.example/1', 'First');
-    await app.sendShare('https://a.example/2', 'Second');
+    app.sendShare('https://a.example/1', 'First');
+    app.sendShare('https://a.example/2', 'Second');
     await screen.findByText('First');
 
     await pressButton(buttonName);
@@ -62,7 +62,7 @@ describe('share sheet', () => {
   it('saves once on a double tap', async () => {
     const app = await launchEmptyApp();
     app.shareSource.returnToSourceApp = jest.fn();
-    await app.sendShare(SEAGRASS_ARTICLE.url);
+    app.sendShare(SEAGRASS_ARTICLE.url);
     const saveButton = await screen.findByRole('button', { name: 'Save' });
 
     fireEvent.press(saveButton);
@@ -75,7 +75,7 @@ describe('share sheet', () => {
   it('stays in the app while another share is queued', async () => {
     const app = await launchEmptyApp();
     app.shareSource.returnToSourceApp = jest.fn();
-    await app.sendShare(SEAGRASS_ARTICLE.url);
+    app.sendShare(SEAGRASS_ARTICLE.url);
 
     await saveShare(app, MEMO_ARTICLE.url);
 
@@ -85,7 +85,7 @@ describe('share sheet', () => {
   it('explains shared text that has no link', async () => {
     const app = await launchEmptyApp();
 
-    await app.sendShare('hello');
+    app.sendShare('hello');
 
     expect(await screen.findByText('No link found')).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('share sheet', () => {
   it('keeps the link after a full disk, so that it can be saved again', async () => {
     const app = await launchEmptyApp();
     await limitDatabaseSize(app);
-    await app.sendShare(LONG_URL);
+    app.sendShare(LONG_URL);
     await pressButton('Save');
     await screen.findByText(/out of storage/);
 

@@ -35,7 +35,7 @@ describe('daily reminder', () => {
   });
 
   it('is rescheduled when the language changes', async () => {
-    await act(async () => app.device.setLanguageTags(['fr-FR', 'ja-JP']));
+    act(() => app.device.setLanguageTags(['fr-FR', 'ja-JP']));
 
     await waitForReminder({ body: '未読の記事が1件あります。' });
   });
@@ -44,7 +44,7 @@ describe('daily reminder', () => {
     await pressButton(/^Time/);
     await screen.findByText('Reminder time');
 
-    await act(async () => screen.UNSAFE_getByType(app.views.TimePicker).props.onChange('07:30'));
+    act(() => screen.UNSAFE_getByType(app.views.TimePicker).props.onChange('07:30'));
     await pressButton('Save');
 
     await waitForReminder({ hour: 7, minute: 30 });
@@ -61,7 +61,7 @@ describe('daily reminder', () => {
   it('opens Home when tapped', async () => {
     await pressButton('Desktop summaries');
 
-    await act(async () => app.notifications.tapReminder());
+    act(() => app.notifications.tapReminder());
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   });

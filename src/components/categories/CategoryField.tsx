@@ -13,7 +13,7 @@ interface CategoryFieldProps {
 
 export function CategoryField({ categoryId, onChange }: CategoryFieldProps) {
   const { t } = useTranslation();
-  const categories = useCategories();
+  const categories = useCategories()?.filter((category) => !category.isSystem);
   return (
     <Section title={t('categories.category')}>
       <ChipGroup>

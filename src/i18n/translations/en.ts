@@ -67,7 +67,7 @@ export const en = {
     linkErrors: {
       empty: 'Enter or paste a link.',
       noLink: 'That doesn’t look like a link. Try one like example.com/article.',
-      unsupportedScheme: 'Only web links that start with http or https can be saved.',
+      unsupportedScheme: 'Only web links (http or https) can be saved.',
       tooLong: 'This link is too long. The limit is {{maxLength, number}} characters.',
     },
   },
@@ -183,7 +183,7 @@ export const en = {
     openExternally: 'Open in browser',
     readSavedText: 'Read saved text',
     offline: { title: 'No connection', message: 'Connect to the internet to open this page.' },
-    error: { title: 'This page didn’t load', message: 'The site may be down, or the link may have changed.' },
+    error: { title: 'This page didn’t load', message: 'The site may be down, or the page moved.' },
   },
   savedText: {
     title: 'Saved text',

@@ -240,7 +240,7 @@ export const ja: Translation = {
       news: 'ニュース',
       health: '健康',
       money: 'お金',
-      food: 'グルメ',
+      food: '料理',
       travel: '旅行',
       culture: 'カルチャー',
     },
@@ -351,7 +351,7 @@ export const ja: Translation = {
     title: 'デスクトップ要約',
     paired: 'ペアリング済み',
     notPaired: '未ペアリング',
-    introduction: 'Macがこの端末の代わりに、より詳しい要約を作ります。無料で、使わなくてもかまいません。',
+    introduction: 'Macがこの端末の代わりに、より詳しい要約を作ります。無料のオプション機能です。',
     howToPair: 'ペアリングの手順',
     privacy: '記事は暗号化され、ご自身のクラウドを経由します。読めるのはこの端末とMacだけです。',
     steps: {

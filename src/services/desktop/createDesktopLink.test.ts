@@ -47,10 +47,10 @@ describe('pairDesktop', () => {
   });
 
   it('keeps the pairing when the same code is scanned again', async () => {
-    const { desktopLink, pairDesktop } = await createPairedContext();
+    const { desktopLink, pairDesktop, secretStore } = await createPairedContext();
     const pairing = await desktopLink.getPairing();
 
-    await pairDesktop();
+    await pairDesktop({ secret: await secretStore.getSecret() });
 
     expect(await desktopLink.getPairing()).toEqual(pairing);
   });

@@ -16,6 +16,7 @@ import { openDatabase } from '../../../src/db/openDatabase';
 import { useLibraryFilterStore } from '../../../src/store/libraryFilterStore';
 import { useShareQueueStore } from '../../../src/store/shareQueueStore';
 import { createEmitter } from '../../../src/utils/createEmitter';
+import { yieldToEventLoop } from '../../../src/utils/yieldToEventLoop';
 import { openTestConnection } from '../openTestConnection';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -51,8 +52,12 @@ export async function createTestApp() {
   jest
     .mocked(AppState.addEventListener)
     .mockImplementation((_type, listener) => ({ remove: appStateEmitter.subscribe(listener) }));
-  const setAppState = (appState) => act(async () => appStateEmitter.emit(appState));
   const renderApp = () => render(<App dependencies={dependencies} />);
+
+  async function setAppState(appState) {
+    act(() => appStateEmitter.emit(appState));
+    await yieldToEventLoop();
+  }
 
   async function launchApp() {
     renderApp();
@@ -74,6 +79,6 @@ export async function createTestApp() {
       await setAppState('background');
       await setAppState('active');
     },
-    sendShare: (text, title = null) => act(async () => dependencies.shareSource.sendShare({ text, title })),
+    sendShare: (text, title = null) => act(() => dependencies.shareSource.sendShare({ text, title })),
   };
 }

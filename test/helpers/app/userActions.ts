@@ -23,7 +23,7 @@ export async function openAddLink() {
 }
 
 export async function saveShare(app, url) {
-  await app.sendShare(url);
+  app.sendShare(url);
   await pressButton('Save');
   await screen.findByText(/^(Saved|Already saved)$/);
 }
@@ -36,7 +36,7 @@ export async function openPairing() {
 export async function scanCode(app, code = createPairingCode()) {
   await pressButton('Scan QR');
   await screen.findByText('Point at the code on your Mac');
-  await act(async () => app.views.scanCode(code));
+  act(() => app.views.scanCode(code));
 }
 
 export async function pairDesktop(app) {
