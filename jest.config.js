@@ -36,5 +36,7 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker that has loaded React Native many times holds over 1 GB, and then misses Jest's exit timeout.
+  workerIdleMemoryLimit: '400MB',
   projects: [nodeProject, createNativeProject('ios'), createNativeProject('android')],
 };

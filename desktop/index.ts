@@ -18,7 +18,7 @@ async function getComputerName(): Promise<string> {
   return name.trim();
 }
 
-async function main(): Promise<void> {
+async function launchCompanion(): Promise<void> {
   // Two companions would overwrite each other's state file.
   if (!(await acquireInstanceLock(INSTANCE_LOCK_PORT))) {
     console.error(`Moonmark is already running, or another program is using port ${INSTANCE_LOCK_PORT}.`);
@@ -36,4 +36,4 @@ async function main(): Promise<void> {
   await openWindow(windowUrl);
 }
 
-void main();
+void launchCompanion();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { SEAGRASS_ARTICLE } from '../dev/samples/articles/englishArticles';
-import { getCard, openTab, saveShare } from './actions/userActions';
+import { getCard, openTab, pressButton, saveShare } from './actions/userActions';
 import { expect, test } from './support/fixtures';
 
 const NEW_LINK = { url: `${SEAGRASS_ARTICLE.url}?edition=new`, title: 'A new link' };
@@ -53,13 +53,29 @@ test('scrolls to a link that was just saved', async ({ page }) => {
   await expect(getCard(page, NEW_LINK.title)).toBeInViewport({ ratio: 1 });
 });
 
+test('starts at the top after a search is cleared', async ({ page }) => {
+  await openTab(page, 'Library');
+  await page.getByRole('searchbox').fill('loaf');
+  await getCard(page, 'colder dough (16)').waitFor();
+
+  await pressButton(page, 'Clear search');
+
+  await expect(getCard(page, `${SEAGRASS_ARTICLE.title} (1)`)).toBeInViewport({ ratio: 1 });
+  await expect.poll(() => getScrollOffset(page)).toBe(0);
+});
+
 test('keeps the visible cards in place when a summary arrives above them', async ({ page }) => {
   await page.evaluate(() => {
     moonmarkDev.network.setOnline(false);
     moonmarkDev.summarizer.setResult({ shortSummary: 'An arriving summary. '.repeat(9) });
   });
   await saveShare(page, NEW_LINK);
-  await scrollPast(page, 300);
+  await getCard(page, NEW_LINK.title).hover();
+  await page.getByText('Saved', { exact: true }).waitFor({ state: 'hidden' });
+  await page.mouse.wheel(0, 250);
+  await expect.poll(() => getScrollOffset(page)).toBe(250);
+  // FlashList selects the row to keep in position 100 ms after the last scroll event.
+  await page.waitForTimeout(1000);
   const expectedCard = await describeCenterCard(page);
 
   await page.evaluate(() => moonmarkDev.network.setOnline(true));

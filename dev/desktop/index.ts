@@ -10,7 +10,7 @@ import { registerSimulatedDevice } from './registerSimulatedDevice';
 
 const GENERATION_DELAY_MS = 3000;
 
-async function main(): Promise<void> {
+async function launchDevCompanion(): Promise<void> {
   const { values } = parseArgs({ options: { samples: { type: 'boolean' } } });
   const { iCloudDirectory, stateDirectory, deleteDirectories } = createTemporaryDirectories();
   process.on('exit', deleteDirectories);
@@ -36,4 +36,4 @@ async function main(): Promise<void> {
   await openWindow(windowUrl);
 }
 
-void main();
+void launchDevCompanion();

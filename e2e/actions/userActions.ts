@@ -32,7 +32,7 @@ export async function sendShare(page: Page, text: string, title: string | null =
   await page.evaluate((share) => moonmarkDev.shareSource.sendShare(share), { text, title });
 }
 
-export async function submitSheet(page: Page, buttonName = 'Save') {
+async function submitSheet(page: Page, buttonName = 'Save') {
   await pressButton(page, buttonName);
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }

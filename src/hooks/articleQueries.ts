@@ -5,12 +5,16 @@ import { countArticles, listArticles, type ArticleCursor, type ArticleFilter } f
 import { DATABASE_QUERY_KEY, DATABASE_QUERY_OPTIONS, useDatabaseQuery } from './useDatabaseQuery';
 import { useServices } from './useServices';
 
+/** While a changed `filter` loads, `articles` and `loadedFilter` are still those of the previous one. */
 export function useArticleList(filter: ArticleFilter) {
   const { database } = useServices();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...DATABASE_QUERY_OPTIONS,
     queryKey: [DATABASE_QUERY_KEY, 'articles', filter],
-    queryFn: ({ pageParam }: { pageParam: ArticleCursor | null }) => listArticles(database, filter, pageParam),
+    queryFn: async ({ pageParam }: { pageParam: ArticleCursor | null }) => ({
+      ...(await listArticles(database, filter, pageParam)),
+      filter,
+    }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
   });
@@ -25,7 +29,7 @@ export function useArticleList(filter: ArticleFilter) {
     } while (result.isSuccess && result.hasNextPage && result.data.pages.length === data.pages.length);
   }
 
-  return { articles, loadNextPage };
+  return { articles, loadedFilter: data?.pages[0]?.filter, loadNextPage };
 }
 
 export function useArticleCount(filter: ArticleFilter) {

@@ -6,6 +6,17 @@ import { showErrorToast } from '../utils/ui/errorMessages';
 import { showToast } from '../utils/ui/showToast';
 import { useServices } from './useServices';
 
+/** Resolves to whether `action` succeeded. */
+async function attemptAction(action: Promise<void>): Promise<boolean> {
+  try {
+    await action;
+    return true;
+  } catch (error) {
+    showErrorToast(error);
+    return false;
+  }
+}
+
 /** No action rejects: each shows its own failure. */
 export function useArticleActions(articleId: string) {
   const { t } = useTranslation();
@@ -37,9 +48,9 @@ export function useArticleActions(articleId: string) {
 
   return {
     setRead,
-    setReadWithUndo: (isRead: boolean) => setReadWithUndo(isRead).catch(showErrorToast),
-    deleteWithUndo: () => deleteWithUndo().catch(showErrorToast),
+    setReadWithUndo: (isRead: boolean) => attemptAction(setReadWithUndo(isRead)),
+    deleteWithUndo: () => attemptAction(deleteWithUndo()),
     removeTag: (tagId: string) => removeArticleTag(database, articleId, tagId).catch(showErrorToast),
-    retrySummary: () => pipeline.retrySummary(articleId).catch(showErrorToast),
+    retrySummary: () => pipeline.retrySummary(articleId),
   };
 }

@@ -1,10 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Article } from '../../db/model';
 import { useArticleList } from '../../hooks/articleQueries';
 import { useCategories } from '../../hooks/categoryQueries';
+import { useFreezeOnTouch } from '../../hooks/useFreezeOnTouch';
+import { useListScrollReset } from '../../hooks/useListScrollReset';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { ArticleFilter } from '../../services/articles/listArticles';
 import { CARD_GAP, MAX_LIST_WIDTH, TWO_COLUMN_MIN_WIDTH } from '../../theme/layout';
@@ -20,22 +22,16 @@ interface ArticleListProps {
 }
 
 export function ArticleList({ filter, header, emptyState }: ArticleListProps) {
-  const { articles, loadNextPage } = useArticleList(filter);
+  const { articles: latestArticles, loadedFilter, loadNextPage } = useArticleList(filter);
+  // An arriving summary changes its card's height, which must not move the list under the user's finger.
+  const { displayedValue: articles, touchHandlers } = useFreezeOnTouch(latestArticles);
   const categories = useCategories();
   const { sideOffset, contentPadding } = useScreenLayout(MAX_LIST_WIDTH);
   const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
   const listRef = useRef<FlashListRef<Article>>(null);
 
   useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop(), [filter]);
-
-  // The list keeps its position when rows are inserted above, which would hide a link that was just saved.
-  const newestSavedAt = articles?.[0]?.savedAt ?? 0;
-  const previousSavedAtRef = useRef(newestSavedAt);
-  useEffect(() => {
-    if (newestSavedAt > previousSavedAtRef.current) requestAnimationFrame(() => listRef.current?.scrollToTop());
-    previousSavedAtRef.current = newestSavedAt;
-  }, [newestSavedAt]);
+  useListScrollReset(listRef, loadedFilter, articles?.[0]?.savedAt ?? 0);
 
   function renderArticle({ item: article }: { item: Article }) {
     // The articles of a deleted category are in the system category, even if this list is not refetched yet.
@@ -50,6 +46,7 @@ export function ArticleList({ filter, header, emptyState }: ArticleListProps) {
 
   return (
     <FlashList
+      {...touchHandlers}
       ref={listRef}
       data={categories && articles}
       keyExtractor={getArticleKey}

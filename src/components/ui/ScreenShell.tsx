@@ -6,7 +6,7 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { FloatingFooter } from './FloatingFooter';
 
-export interface ScreenShellProps extends PropsWithChildren {
+interface ScreenShellProps extends PropsWithChildren {
   header: ReactNode;
   footer?: ReactNode;
   maxWidth?: number;

@@ -11,7 +11,8 @@ export interface SwipeAction {
   text: string;
   fill: ColorToken;
   removesRow: boolean;
-  onTrigger: () => Promise<void>;
+  /** Resolves to whether the action succeeded. */
+  onTrigger: () => Promise<boolean>;
 }
 
 interface SwipeActionPanelProps {

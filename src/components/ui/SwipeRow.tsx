@@ -5,7 +5,6 @@ import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
-  withDelay,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
@@ -18,7 +17,6 @@ import { SwipeActionPanel, type SwipeAction } from './SwipeActionPanel';
 const ACTIVATION_DISTANCE = 14;
 const TRIGGER_DISTANCE = 96;
 const TIMING = { duration: 180 };
-const RESTORE_DELAY_MS = 400;
 
 interface SwipeRowProps extends PropsWithChildren {
   /** The list recycles rows, so a new id resets the swipe. */
@@ -41,11 +39,10 @@ export function SwipeRow({ itemId, translateX, leftAction, rightAction, children
 
   async function runAction(isLeftAction: boolean) {
     const action = isLeftAction ? leftAction : rightAction;
-    await action.onTrigger();
-    if (!action.removesRow) return;
-    // A row that is still mounted after the delay was not removed, because its action failed.
-    translateX.set(withDelay(RESTORE_DELAY_MS, withTiming(0, TIMING)));
-    collapseProgress.set(withDelay(RESTORE_DELAY_MS, withTiming(0, TIMING)));
+    const hasSucceeded = await action.onTrigger();
+    if (hasSucceeded) return;
+    translateX.set(withTiming(0, TIMING));
+    collapseProgress.set(withTiming(0, TIMING));
   }
 
   const doesLeftRemoveRow = leftAction.removesRow;

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { Pressable, type PressableProps } from 'react-native';
 
-export interface TouchableProps extends PressableProps {
+interface TouchableProps extends PressableProps {
   /** The accessibility label. Required, so that no control is without one. */
   label: string;
 }

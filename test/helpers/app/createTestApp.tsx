@@ -1,5 +1,5 @@
-import { act, configure, render, screen } from '@testing-library/react-native';
-import { AppState, Dimensions } from 'react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createMemoryBackupFiles } from '../../../dev/standIns/createMemoryBackupFiles';
 import { createMemoryDesktopCloud } from '../../../dev/standIns/createMemoryDesktopCloud';
 import { createMemorySecretStore } from '../../../dev/standIns/createMemorySecretStore';
@@ -18,13 +18,11 @@ import { useShareQueueStore } from '../../../src/store/shareQueueStore';
 import { createEmitter } from '../../../src/utils/createEmitter';
 import { yieldToEventLoop } from '../../../src/utils/yieldToEventLoop';
 import { openTestConnection } from '../openTestConnection';
+import { configureAppRendering } from './configureAppRendering';
 
-configure({ asyncUtilTimeout: 15_000 });
-Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+configureAppRendering();
 
 beforeEach(() => {
-  // The pipeline and the queries update the screens between a test's steps, as on a phone, and so outside act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   useLibraryFilterStore.setState(useLibraryFilterStore.getInitialState());
   useShareQueueStore.setState(useShareQueueStore.getInitialState());
 });

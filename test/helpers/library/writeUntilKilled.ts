@@ -21,7 +21,7 @@ async function importFirstHalf(database: Database, exportPath: string): Promise<
   });
 }
 
-async function main([databasePath, exportPath]: string[]): Promise<void> {
+async function runWriter([databasePath, exportPath]: string[]): Promise<void> {
   const connection = openTestConnection(databasePath);
   // A small cache makes SQLite write uncommitted pages to the disk, as it does for a large import.
   await connection.executeScript('PRAGMA cache_size = 10');
@@ -29,4 +29,4 @@ async function main([databasePath, exportPath]: string[]): Promise<void> {
   await (exportPath ? importFirstHalf(database, exportPath) : saveArticles(database));
 }
 
-void main(process.argv.slice(2));
+void runWriter(process.argv.slice(2));
