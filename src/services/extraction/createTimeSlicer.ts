@@ -1,7 +1,7 @@
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 
-/** Half of a frame at 60 Hz. */
-const TIME_SLICE_MS = 8;
+/** Leaves time for the chunk in progress to end within a frame at 60 Hz. */
+const TIME_SLICE_MS = 12;
 
 export interface TimeSlicer {
   /** Yields to the event loop when TIME_SLICE_MS has passed since the last yield. */

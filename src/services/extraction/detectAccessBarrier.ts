@@ -51,7 +51,7 @@ const BARRIERS: Barrier[] = [
       /^(?:しばらくお待ちください|セキュリティ(?:チェック|確認)|(?:安全|人[机機])[验驗][证證]|[验驗][证證][码碼]|[环環]境[异異]常|[请請]稍候|보안 ?(?:확인|문자)|잠시만 기다리십시오)[.…]*$/,
     ]),
     hasControl: (page) =>
-      ['div', 'form', 'iframe', 'input']
+      (['div', 'form', 'iframe', 'input'] as const)
         .flatMap(page.getElements)
         .some((element) => CAPTCHA_WIDGET_PATTERN.test(getElementNames(element, ['class', 'id', 'name', 'src']))),
   },

@@ -29,7 +29,7 @@ function parseRefreshTarget(refresh: string): string | undefined {
 
 /** Returns the `src` of each visible frame, first those named as the main one. */
 function listFrameSources(page: ParsedPage): (string | null)[] {
-  const frames = ['iframe', 'frame']
+  const frames = (['iframe', 'frame'] as const)
     .flatMap(page.getElements)
     .slice(0, MAX_INSPECTED_FRAME_COUNT)
     .filter((frame) => !isHiddenElement(frame));

@@ -15,15 +15,17 @@ const SKIPPED_TAGS = new Set(
   ),
 );
 const RETAINED_ATTRIBUTES = new Set(
-  'id class role style hidden aria-hidden itemprop href src type name property content http-equiv'.split(' '),
+  'id class role style hidden itemprop href src type name property content http-equiv'.split(' '),
 );
+const DISPLAY_PROPERTY_PATTERN = /display/i;
 /** The values that become text or a request's URL. */
 const DECODED_ATTRIBUTES = new Set(['content', 'src']);
+const INDEXED_TAGS = ['base', 'button', 'div', 'form', 'frame', 'iframe', 'input', 'meta', 'script', 'title'] as const;
 
 export interface ParsedPage {
   root: Element;
   /** Returns the elements with `tagName` in document order, without walking the document. */
-  getElements: (tagName: string) => Element[];
+  getElements: (tagName: (typeof INDEXED_TAGS)[number]) => Element[];
 }
 
 function isSkipped(tagName: string, attributes: Record<string, string>): boolean {
@@ -34,6 +36,8 @@ function copyAttributes(attributes: Record<string, string>, element: Element): v
   for (const name in attributes) {
     if (!RETAINED_ATTRIBUTES.has(name)) continue;
     const source = attributes[name] ?? '';
+    // Only `display` is read from a style, and each attribute node is expensive.
+    if (name === 'style' && !DISPLAY_PROPERTY_PATTERN.test(source)) continue;
     element.setAttribute(name, DECODED_ATTRIBUTES.has(name) ? decodeAttributeEntities(source) : source);
   }
 }
@@ -43,7 +47,7 @@ export async function parseHtml(html: string, timeSlicer: TimeSlicer): Promise<P
   const document = new DOMImplementation().createDocument(null, '');
   const root = document.createElement('html');
   document.appendChild(root);
-  const elementsByTag = new Map<string, Element[]>();
+  const elementsByTag = new Map<string, Element[]>(INDEXED_TAGS.map((tagName) => [tagName, []]));
   const ancestors: Element[] = [];
   let parent = root;
   let skippedDepth = 0;
@@ -75,7 +79,6 @@ export async function parseHtml(html: string, timeSlicer: TimeSlicer): Promise<P
       flushText();
       const element = document.createElement(tagName);
       copyAttributes(attributes, element);
-      if (!elementsByTag.has(tagName)) elementsByTag.set(tagName, []);
       elementsByTag.get(tagName)?.push(element);
       elementCount += 1;
       if (tagName === 'pre') preformattedDepth += 1;
