@@ -348,6 +348,7 @@ export const en = {
     causes: {
       tooLarge: 'The file is larger than 300 MB.',
       empty: 'The file is empty.',
+      notUtf8: 'The file isn’t UTF-8 text. If you edited it, save it as UTF-8.',
       notJson: 'The file isn’t JSON, or it was cut short.',
       notExport: 'The file isn’t a Moonmark export.',
       unsupportedVersion: 'This version of Moonmark can’t read the file’s format.',

@@ -333,6 +333,7 @@ export const ja: Translation = {
     causes: {
       tooLarge: 'ファイルが300 MBを超えています。',
       empty: 'ファイルが空です。',
+      notUtf8: 'UTF-8のテキストではありません。編集した場合はUTF-8で保存してください。',
       notJson: 'JSON形式ではないか、途中で切れています。',
       notExport: 'Moonmarkで書き出したファイルではありません。',
       unsupportedVersion: 'このバージョンのMoonmarkでは読めない形式です。',

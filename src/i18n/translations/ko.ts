@@ -317,6 +317,7 @@ export const ko: Translation = {
     causes: {
       tooLarge: '파일이 300MB보다 커요.',
       empty: '파일이 비어 있어요.',
+      notUtf8: 'UTF-8 텍스트가 아니에요. 편집했다면 UTF-8로 저장해 주세요.',
       notJson: 'JSON 파일이 아니거나 중간에 잘렸어요.',
       notExport: 'Moonmark에서 내보낸 파일이 아니에요.',
       unsupportedVersion: '이 버전의 Moonmark에서는 읽을 수 없는 형식이에요.',

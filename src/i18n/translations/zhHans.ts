@@ -263,6 +263,7 @@ export const zhHans: Translation = {
     causes: {
       tooLarge: '文件超过 300 MB。',
       empty: '文件是空的。',
+      notUtf8: '文件不是 UTF-8 文本。如果编辑过，请以 UTF-8 保存。',
       notJson: '文件不是 JSON 格式，或内容不完整。',
       notExport: '这不是 Moonmark 导出的文件。',
       unsupportedVersion: '当前版本的 Moonmark 无法读取此格式。',

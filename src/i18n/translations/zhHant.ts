@@ -266,6 +266,7 @@ export const zhHant: Translation = {
     causes: {
       tooLarge: '檔案超過 300 MB。',
       empty: '檔案是空的。',
+      notUtf8: '檔案不是 UTF-8 文字。若曾編輯過，請以 UTF-8 儲存。',
       notJson: '檔案不是 JSON 格式，或內容不完整。',
       notExport: '這不是 Moonmark 匯出的檔案。',
       unsupportedVersion: '這個版本的 Moonmark 無法讀取此格式。',

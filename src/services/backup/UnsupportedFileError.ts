@@ -1,5 +1,5 @@
 export type UnsupportedFileReason =
-  'tooLarge' | 'empty' | 'notJson' | 'notExport' | 'unsupportedVersion' | 'invalidEntry';
+  'tooLarge' | 'empty' | 'notUtf8' | 'notJson' | 'notExport' | 'unsupportedVersion' | 'invalidEntry';
 
 export interface InvalidEntry {
   collection: 'articles' | 'categories' | 'tags';

@@ -90,7 +90,7 @@ describe('an unsupported file', () => {
 
     const result = readImportFile({ name: 'latin1.json', byteCount: bytes.length, readBytes: async () => bytes });
 
-    await expect(result).rejects.toMatchObject({ reason: 'notJson' });
+    await expect(result).rejects.toMatchObject({ reason: 'notUtf8' });
   });
 
   it.each([

@@ -7,21 +7,29 @@ import { UnsupportedFileError } from './UnsupportedFileError';
 
 export type { LibraryBackup };
 
-function parseJson(bytes: Uint8Array): unknown {
-  if (bytes.length === 0) throw new UnsupportedFileError('empty');
+function decodeText(bytes: Uint8Array): string {
   try {
     // `fatal` rejects another encoding instead of importing garbled text.
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {
     // A RangeError means that the text exceeds the engine's maximum string length.
-    throw new UnsupportedFileError(error instanceof RangeError ? 'tooLarge' : 'notJson', null, { cause: error });
+    throw new UnsupportedFileError(error instanceof RangeError ? 'tooLarge' : 'notUtf8', null, { cause: error });
+  }
+}
+
+function parseJson(text: string): unknown {
+  if (text === '') throw new UnsupportedFileError('empty');
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new UnsupportedFileError('notJson', null, { cause: error });
   }
 }
 
 /** Validates the whole file without touching the database. Rejects with UnsupportedFileError. */
 export async function readImportFile(file: ImportFile): Promise<LibraryBackup> {
   if (file.byteCount > MAX_IMPORT_BYTES) throw new UnsupportedFileError('tooLarge');
-  const json = parseJson(await file.readBytes());
+  const json = parseJson(decodeText(await file.readBytes()));
 
   const header = versionSchema.safeParse(json);
   if (!header.success) throw new UnsupportedFileError('notExport');
