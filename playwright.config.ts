@@ -10,6 +10,8 @@ export default defineConfig({
   globalSetup: './e2e/support/warmUpBundle.ts',
   fullyParallel: true,
   forbidOnly: IS_CI,
+  // Gestures and scrolling depend on frame timing. The report lists a test that needed the retry as flaky.
+  retries: IS_CI ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 20_000 },

@@ -53,6 +53,17 @@ test('scrolls to a link that was just saved', async ({ page }) => {
   await expect(getCard(page, NEW_LINK.title)).toBeInViewport({ ratio: 1 });
 });
 
+test('shows a link that was saved while Home was hidden', async ({ page }) => {
+  await page.evaluate(() => moonmarkDev.network.setOnline(false));
+  await page.getByRole('link').first().click();
+  await saveShare(page, NEW_LINK);
+
+  await pressButton(page, 'Back');
+
+  await expect(getCard(page, NEW_LINK.title)).toBeInViewport({ ratio: 1 });
+  await expect(getCard(page, `${SEAGRASS_ARTICLE.title} (1)`)).toBeInViewport({ ratio: 1 });
+});
+
 test('starts at the top after a search is cleared', async ({ page }) => {
   await openTab(page, 'Library');
   await page.getByRole('searchbox').fill('loaf');

@@ -1,4 +1,3 @@
-import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -29,9 +28,7 @@ export function ArticleList({ filter, header, emptyState }: ArticleListProps) {
   const { sideOffset, contentPadding } = useScreenLayout(MAX_LIST_WIDTH);
   const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
   const listRef = useRef<FlashListRef<Article>>(null);
-
-  useScrollToTop(listRef);
-  useListScrollReset(listRef, loadedFilter, articles?.[0]?.savedAt ?? 0);
+  const listKey = useListScrollReset(listRef, loadedFilter, articles?.[0]?.savedAt ?? 0);
 
   function renderArticle({ item: article }: { item: Article }) {
     // The articles of a deleted category are in the system category, even if this list is not refetched yet.
@@ -46,6 +43,7 @@ export function ArticleList({ filter, header, emptyState }: ArticleListProps) {
 
   return (
     <FlashList
+      key={listKey}
       {...touchHandlers}
       ref={listRef}
       data={categories && articles}
