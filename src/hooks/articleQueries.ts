@@ -5,7 +5,7 @@ import { countArticles, listArticles, type ArticleCursor, type ArticleFilter } f
 import { DATABASE_QUERY_KEY, DATABASE_QUERY_OPTIONS, useDatabaseQuery } from './useDatabaseQuery';
 import { useServices } from './useServices';
 
-/** While a changed `filter` loads, `articles` and `loadedFilter` are still those of the previous one. */
+/** While a changed `filter` loads, `loadedList` still has the previous filter and its articles. */
 export function useArticleList(filter: ArticleFilter) {
   const { database } = useServices();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
@@ -18,7 +18,10 @@ export function useArticleList(filter: ArticleFilter) {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
   });
-  const articles = useMemo(() => data?.pages.flatMap((page) => page.articles), [data]);
+  const loadedList = useMemo(
+    () => ({ articles: data?.pages.flatMap((page) => page.articles), loadedFilter: data?.pages[0]?.filter }),
+    [data],
+  );
 
   async function loadNextPage() {
     if (!data || !hasNextPage) return;
@@ -29,7 +32,7 @@ export function useArticleList(filter: ArticleFilter) {
     } while (result.isSuccess && result.hasNextPage && result.data.pages.length === data.pages.length);
   }
 
-  return { articles, loadedFilter: data?.pages[0]?.filter, loadNextPage };
+  return { loadedList, loadNextPage };
 }
 
 export function useArticleCount(filter: ArticleFilter) {

@@ -49,6 +49,18 @@ describe('Library', () => {
     expect(await screen.findByText('2 articles')).toBeOnTheScreen();
   });
 
+  it('keeps the list mounted when a wider search adds a newer article', async () => {
+    await openTab('Library');
+    await fillField('Search', 'seagrass');
+    await waitFor(() => expect(screen.getByRole('link')).toHaveTextContent(/Seagrass/));
+    const unreadChip = screen.getByRole('checkbox', { name: 'Unread only' });
+
+    await fillField('Search', '');
+
+    await screen.findByText(MEMO_ARTICLE.title);
+    expect(unreadChip).toBeOnTheScreen();
+  });
+
   it('drops a tag filter when the last article with that tag is deleted', async () => {
     await pressButton('Show articles tagged oceans');
     await screen.findByText('1 article');

@@ -21,9 +21,10 @@ interface ArticleListProps {
 }
 
 export function ArticleList({ filter, header, emptyState }: ArticleListProps) {
-  const { articles: latestArticles, loadedFilter, loadNextPage } = useArticleList(filter);
+  const { loadedList, loadNextPage } = useArticleList(filter);
   // An arriving summary changes its card's height, which must not move the list under the user's finger.
-  const { displayedValue: articles, touchHandlers } = useFreezeOnTouch(latestArticles);
+  const { displayedValue, touchHandlers } = useFreezeOnTouch(loadedList);
+  const { articles, loadedFilter } = displayedValue;
   const categories = useCategories();
   const { sideOffset, contentPadding } = useScreenLayout(MAX_LIST_WIDTH);
   const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
