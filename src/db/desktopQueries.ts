@@ -18,6 +18,8 @@ export interface LocalJob {
   createdAt: number;
 }
 
+export type RemovedPairing = Pick<Pairing, 'deviceId' | 'desktopId' | 'directoryUri'>;
+
 export async function selectPairing(reader: SqlReader): Promise<Pairing | null> {
   const [pairing] = await reader.selectRows<Pairing>(
     `SELECT device_id AS deviceId, desktop_id AS desktopId, desktop_name AS desktopName, paired_at AS pairedAt,
@@ -38,10 +40,23 @@ async function resetSentArticles(transaction: Transaction): Promise<void> {
   await transaction.runStatement("UPDATE articles SET summary_state = 'pending' WHERE summary_state = 'sentToDesktop'");
 }
 
-/** Also deletes every job row and returns the jobs' articles to `pending`. */
+/** Moves the pairing to removed_pairings, deletes every job row and returns the jobs' articles to `pending`. */
 export async function deletePairing(transaction: Transaction): Promise<void> {
-  await transaction.executeScript('DELETE FROM pairing; DELETE FROM desktop_jobs;');
+  await transaction.executeScript(`
+    INSERT INTO removed_pairings SELECT device_id, desktop_id, directory_uri FROM pairing;
+    DELETE FROM pairing;
+    DELETE FROM desktop_jobs;`);
   await resetSentArticles(transaction);
+}
+
+export function selectRemovedPairings(reader: SqlReader): Promise<RemovedPairing[]> {
+  return reader.selectRows(
+    'SELECT device_id AS deviceId, desktop_id AS desktopId, directory_uri AS directoryUri FROM removed_pairings',
+  );
+}
+
+export async function deleteRemovedPairing(transaction: Transaction, deviceId: string): Promise<void> {
+  await transaction.runStatement('DELETE FROM removed_pairings WHERE device_id = ?', [deviceId]);
 }
 
 export async function insertJob(transaction: Transaction, articleId: string, createdAt: number): Promise<void> {

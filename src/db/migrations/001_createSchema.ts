@@ -110,6 +110,13 @@ CREATE TABLE pairing (
   directory_uri TEXT
 ) STRICT;
 
+-- Ended pairings whose files must still be deleted from the cloud.
+CREATE TABLE removed_pairings (
+  device_id TEXT PRIMARY KEY NOT NULL,
+  desktop_id TEXT NOT NULL,
+  directory_uri TEXT
+) STRICT;
+
 -- A null article_row_id marks a job that must still be deleted from the cloud.
 CREATE TABLE desktop_jobs (
   job_id TEXT PRIMARY KEY NOT NULL DEFAULT (lower(hex(randomblob(16)))),

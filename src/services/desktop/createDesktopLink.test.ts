@@ -101,9 +101,7 @@ describe.each(['unpairDesktop', 'a missing secret'])('%s', (cause) => {
 
     async function endPairing() {
       await (cause === 'unpairDesktop' ? context.desktopLink.unpairDesktop() : context.secretStore.deleteSecret());
-      const pairing = await context.desktopLink.getPairing();
-      await yieldToEventLoop();
-      return pairing;
+      return context.desktopLink.getPairing();
     }
     return { ...context, articleId, endPairing };
   }
@@ -116,9 +114,10 @@ describe.each(['unpairDesktop', 'a missing secret'])('%s', (cause) => {
   });
 
   it('deletes the jobs from the cloud', async () => {
-    const { cloud, endPairing } = await createFixture();
+    const { cloud, desktopLink, endPairing } = await createFixture();
 
     await endPairing();
+    await desktopLink.synchronizeJobs();
 
     expect(cloud.listJobs()).toEqual([]);
   });
@@ -135,15 +134,27 @@ describe.each(['unpairDesktop', 'a missing secret'])('%s', (cause) => {
     },
   );
 
-  it('repeats a refused deletion on the next foreground', async () => {
-    const { cloud, endPairing, pipeline } = await createFixture();
+  it('repeats a refused deletion after a restart', async () => {
+    const { cloud, desktopLink, endPairing, startProcess } = await createFixture();
     cloud.setAvailability('refusing');
     await endPairing();
+    await desktopLink.synchronizeJobs();
     cloud.setAvailability('available');
 
-    await pipeline.processPendingArticles('foreground');
+    await startProcess().pipeline.processPendingArticles('launch');
 
     expect(cloud.listJobs()).toEqual([]);
+  });
+
+  it('makes no cloud call once the files are deleted', async () => {
+    const { cloud, desktopLink, endPairing } = await createFixture();
+    await endPairing();
+    await desktopLink.synchronizeJobs();
+    const openJobStore = jest.spyOn(cloud, 'openJobStore');
+
+    await desktopLink.synchronizeJobs();
+
+    expect(openJobStore).not.toHaveBeenCalled();
   });
 });
 

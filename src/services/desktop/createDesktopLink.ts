@@ -1,6 +1,7 @@
+import { bytesToHex } from '@noble/ciphers/utils.js';
 import pLimit from 'p-limit';
 import type { Database } from '../../db/createDatabase';
-import { resetUploadFlags } from '../../db/desktopQueries';
+import { deleteRemovedPairing, resetUploadFlags, selectRemovedPairings } from '../../db/desktopQueries';
 import type { Pairing } from '../../db/model';
 import type { Language } from '../../i18n/languages';
 import type { Device, SecretStore } from '../../platform/Dependencies';
@@ -9,7 +10,7 @@ import { attemptCloudCalls, createCloudClient, type CloudClient } from './create
 import { createPairingStore, type PairingWithSecret } from './createPairingStore';
 import type { DesktopCloud, RegistrationStatus } from './DesktopJobStore';
 import { exchangeJobs } from './exchangeJobs';
-import type { PairingPayload } from './protocol/pairingPayload';
+import { SECRET_BYTE_COUNT, type PairingPayload } from './protocol/pairingPayload';
 
 export type ConnectionStatus = 'connected' | 'unanswered' | 'cloudUnavailable';
 
@@ -19,7 +20,10 @@ interface SynchronizationOptions {
   signal: AbortSignal;
 }
 
-/** No method rejects because of the cloud. Pairing and unpairing resolve after the local change. */
+/**
+ * No method rejects because of the cloud. Pairing and unpairing resolve after the local change, and the next
+ * synchronization deletes the ended pairing's files.
+ */
 export interface DesktopLink {
   getPairing: () => Promise<Pairing | null>;
   checkConnection: () => Promise<ConnectionStatus>;
@@ -41,8 +45,6 @@ export function createDesktopLink({ database, desktopCloud, secretStore, device 
   const enqueueCloudTask = pLimit(1);
   const jobErrorEmitter = createEmitter<string>();
   const removedDeviceIds = new Set<string>();
-  /** Removed pairings whose files are still in the cloud. */
-  const undeletedPairings = new Set<PairingWithSecret>();
   let latestOptions: SynchronizationOptions | undefined;
   let queuedSynchronization: Promise<void> | null = null;
 
@@ -50,28 +52,24 @@ export function createDesktopLink({ database, desktopCloud, secretStore, device 
     database,
     secretStore,
     generateRandomBytes: device.generateRandomBytes,
-    onRemoved(removed) {
-      removedDeviceIds.add(removed.pairing.deviceId);
-      undeletedPairings.add(removed);
-      void enqueueCloudTask(deleteRemovedDeviceData);
-    },
+    onRemoved: ({ deviceId }) => removedDeviceIds.add(deviceId),
   });
 
-  function openStore({ pairing: { deviceId, desktopId, directoryUri }, secret }: PairingWithSecret) {
-    return desktopCloud.openJobStore({ deviceId, desktopId, directoryUri, secret });
-  }
-
-  function openClient(current: PairingWithSecret, signal?: AbortSignal): CloudClient {
-    const isClosed = () => removedDeviceIds.has(current.pairing.deviceId);
-    return createCloudClient({ openStore: () => openStore(current), signal, isClosed });
+  function openClient({ pairing, secret }: PairingWithSecret, signal?: AbortSignal): CloudClient {
+    const { deviceId, desktopId, directoryUri } = pairing;
+    const openStore = () => desktopCloud.openJobStore({ deviceId, desktopId, directoryUri, secret });
+    return createCloudClient({ openStore, signal, isClosed: () => removedDeviceIds.has(deviceId) });
   }
 
   async function deleteRemovedDeviceData(): Promise<void> {
-    for (const removed of undeletedPairings) {
-      const client = createCloudClient({ openStore: () => openStore(removed), signal: latestOptions?.signal });
+    for (const removedPairing of await selectRemovedPairings(database)) {
+      // The pairing's secret is gone. Deletion decrypts nothing, so a random key opens the job store.
+      const secret = bytesToHex(device.generateRandomBytes(SECRET_BYTE_COUNT));
+      const openStore = () => desktopCloud.openJobStore({ ...removedPairing, secret });
+      const client = createCloudClient({ openStore, signal: latestOptions?.signal });
       await attemptCloudCalls(async () => {
         await client.callStore((store) => store.deleteDeviceData());
-        undeletedPairings.delete(removed);
+        await database.runTransaction((transaction) => deleteRemovedPairing(transaction, removedPairing.deviceId));
       });
     }
   }
@@ -94,8 +92,8 @@ export function createDesktopLink({ database, desktopCloud, secretStore, device 
 
   async function runSynchronization(): Promise<void> {
     queuedSynchronization = null;
-    await deleteRemovedDeviceData();
     const current = await pairingStore.loadPairing();
+    await deleteRemovedDeviceData();
     if (!current) return;
 
     const client = openClient(current, latestOptions?.signal);

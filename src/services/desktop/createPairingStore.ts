@@ -4,7 +4,6 @@ import type { Database } from '../../db/createDatabase';
 import { deletePairing, insertPairing, selectPairing } from '../../db/desktopQueries';
 import type { Pairing } from '../../db/model';
 import type { Device, SecretStore } from '../../platform/Dependencies';
-import { SECRET_BYTE_COUNT } from './protocol/pairingPayload';
 
 const DEVICE_ID_BYTE_COUNT = 16;
 
@@ -23,19 +22,17 @@ interface PairingStoreOptions {
   database: Database;
   secretStore: SecretStore;
   generateRandomBytes: Device['generateRandomBytes'];
-  onRemoved: (removed: PairingWithSecret) => void;
+  onRemoved: (pairing: Pairing) => void;
 }
 
 /** A pairing is a database row plus a secret. Access is serialized, because no transaction covers both stores. */
 export function createPairingStore(options: PairingStoreOptions): PairingStore {
   const { database, secretStore, generateRandomBytes, onRemoved } = options;
   const enqueueOperation = pLimit(1);
-  const generateHex = (byteCount: number) => bytesToHex(generateRandomBytes(byteCount));
 
   async function deleteRow(pairing: Pairing): Promise<void> {
     await database.runTransaction(deletePairing);
-    // Deleting the cloud files decrypts nothing, so a random key opens the job store even when the secret is lost.
-    onRemoved({ pairing, secret: generateHex(SECRET_BYTE_COUNT) });
+    onRemoved(pairing);
   }
 
   async function loadPairing(): Promise<PairingWithSecret | null> {
@@ -58,7 +55,7 @@ export function createPairingStore(options: PairingStoreOptions): PairingStore {
     // In this order, an interruption never leaves a row beside another pairing's secret.
     if (current) await deleteRow(current.pairing);
     await secretStore.setSecret(secret);
-    const pairing = { ...fields, deviceId: generateHex(DEVICE_ID_BYTE_COUNT) };
+    const pairing = { ...fields, deviceId: bytesToHex(generateRandomBytes(DEVICE_ID_BYTE_COUNT)) };
     await database.runTransaction((transaction) => insertPairing(transaction, pairing));
     return { pairing, secret };
   }
