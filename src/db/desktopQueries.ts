@@ -82,23 +82,24 @@ export async function findJobArticleId(reader: SqlReader, jobId: string): Promis
   return article?.id ?? null;
 }
 
-export function selectJobsToUpload(reader: SqlReader, limit: number): Promise<LocalJob[]> {
+/** Returns the jobs that were never uploaded, or last uploaded before `cutoffTime`, oldest first. */
+export function selectJobsToUpload(reader: SqlReader, cutoffTime: number, limit: number): Promise<LocalJob[]> {
   return reader.selectRows(
     `SELECT job_id AS jobId, id AS articleId, url, title, text, created_at AS createdAt
      FROM desktop_jobs JOIN article_texts USING (article_row_id) JOIN articles ON row_id = article_row_id
-     WHERE desktop_jobs.rowid IN ${UPLOADABLE_ROW_IDS} AND is_uploaded = 0
+     WHERE desktop_jobs.rowid IN ${UPLOADABLE_ROW_IDS} AND (uploaded_at IS NULL OR uploaded_at < ?)
      ORDER BY desktop_jobs.rowid LIMIT ?`,
-    [limit],
+    [cutoffTime, limit],
   );
 }
 
-export async function markJobsUploaded(transaction: Transaction, jobIds: string[]): Promise<void> {
-  const sql = `UPDATE desktop_jobs SET is_uploaded = 1 WHERE job_id IN ${JSON_LIST}`;
-  await transaction.runStatement(sql, [JSON.stringify(jobIds)]);
+export async function markJobsUploaded(transaction: Transaction, jobIds: string[], uploadedAt: number): Promise<void> {
+  const sql = `UPDATE desktop_jobs SET uploaded_at = ? WHERE job_id IN ${JSON_LIST}`;
+  await transaction.runStatement(sql, [uploadedAt, JSON.stringify(jobIds)]);
 }
 
-export async function resetUploadFlags(transaction: Transaction): Promise<void> {
-  await transaction.runStatement('UPDATE desktop_jobs SET is_uploaded = 0 WHERE is_uploaded = 1');
+export async function clearUploadTimes(transaction: Transaction): Promise<void> {
+  await transaction.runStatement('UPDATE desktop_jobs SET uploaded_at = NULL WHERE uploaded_at IS NOT NULL');
 }
 
 /** A detached job has no article. Its row stays until the job is deleted from the cloud. */

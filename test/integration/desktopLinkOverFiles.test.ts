@@ -9,12 +9,17 @@ import { deleteArticle } from '../../src/services/articles/deleteArticle';
 import { createFileJobStore } from '../../src/services/desktop/protocol/createFileJobStore';
 import { createTestContext, saveAndProcess } from '../helpers/createTestContext';
 
+const HOUR_MS = 60 * 60_000;
+
 let directories: TemporaryDirectories;
 
 beforeEach(() => {
   directories = createTemporaryDirectories();
 });
-afterEach(() => directories.deleteDirectories());
+afterEach(() => {
+  jest.restoreAllMocks();
+  directories.deleteDirectories();
+});
 
 /** Pairs the real link and file job store with the real companion, and hands it one article. */
 async function createFixture() {
@@ -111,6 +116,30 @@ it.each([
 
   await directory.writeFile(jobPath, content);
   expect(await readSynchronizedArticle()).toMatchObject({ summaryState: 'done' });
+});
+
+it.each(['deleted', 'truncated'])('gets the result a day after its file was %s', async (fileState) => {
+  const { desktopLink, directory, listJobPaths, readSynchronizedArticle, runCompanion } = await createFixture();
+  await runCompanion();
+  const [jobPath] = await listJobPaths();
+  const truncatedContent = (await directory.readFile(jobPath)).slice(0, 90);
+  await (fileState === 'deleted' ? directory.deleteFile(jobPath) : directory.writeFile(jobPath, truncatedContent));
+
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 25 * HOUR_MS);
+  await desktopLink.synchronizeJobs();
+  await runCompanion();
+
+  expect(await readSynchronizedArticle()).toMatchObject({ summaryState: 'done', failCount: 0 });
+});
+
+it('does not rewrite an intact job file that has waited for a day', async () => {
+  const { desktopLink, directory } = await createFixture();
+  const writeFile = jest.spyOn(directory, 'writeFile');
+
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 25 * HOUR_MS);
+  await desktopLink.synchronizeJobs();
+
+  expect(writeFile).not.toHaveBeenCalled();
 });
 
 it('does not register again after the companion has removed the device', async () => {

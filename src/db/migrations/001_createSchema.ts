@@ -122,6 +122,6 @@ CREATE TABLE desktop_jobs (
   job_id TEXT PRIMARY KEY NOT NULL DEFAULT (lower(hex(randomblob(16)))),
   article_row_id INTEGER UNIQUE REFERENCES articles (row_id) ON DELETE SET NULL,
   created_at INTEGER NOT NULL,
-  is_uploaded INTEGER NOT NULL DEFAULT 0 CHECK (is_uploaded IN (0, 1))
+  uploaded_at INTEGER
 ) STRICT;
 `;

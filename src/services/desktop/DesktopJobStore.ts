@@ -33,7 +33,7 @@ export type RegistrationStatus = 'missing' | 'unanswered' | 'acknowledged';
 
 /** One paired device's view of the user's cloud. A method rejects when the cloud refuses; callers apply the timeout. */
 export interface DesktopJobStore {
-  /** Idempotent: never overwrites the result of a job with the same jobId. */
+  /** Idempotent: replaces a job or result with the same jobId only when it is corrupted. */
   putJob(job: DesktopJob): Promise<void>;
   /** Returns the jobs whose status is `done` or `error`, and skips partial or tampered ones. */
   listResults(deviceId: string): Promise<DesktopJob[]>;

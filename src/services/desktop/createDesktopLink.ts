@@ -1,7 +1,7 @@
 import { bytesToHex } from '@noble/ciphers/utils.js';
 import pLimit from 'p-limit';
 import type { Database } from '../../db/createDatabase';
-import { deleteRemovedPairing, resetUploadFlags, selectRemovedPairings } from '../../db/desktopQueries';
+import { clearUploadTimes, deleteRemovedPairing, selectRemovedPairings } from '../../db/desktopQueries';
 import type { Pairing } from '../../db/model';
 import type { Language } from '../../i18n/languages';
 import type { Device, SecretStore } from '../../platform/Dependencies';
@@ -86,7 +86,7 @@ export function createDesktopLink({ database, desktopCloud, secretStore, device 
 
     await registerDevice(client, pairing);
     // If the user has emptied the cloud directory, the job files are gone too.
-    await database.runTransaction(resetUploadFlags);
+    await database.runTransaction(clearUploadTimes);
     return 'unanswered';
   }
 

@@ -13,6 +13,8 @@ import { attemptCloudCalls, type CloudClient } from './createCloudClient';
 import type { DesktopJob } from './DesktopJobStore';
 
 const JOB_BATCH_SIZE = 25;
+/** putJob is repeated for a waiting job at this interval, which restores a deleted or corrupted file. */
+const UPLOAD_INTERVAL_MS = 24 * 60 * 60_000;
 
 interface JobExchange {
   database: Database;
@@ -48,7 +50,7 @@ const deleteDetachedJobs: ExchangeStep = async ({ database, client }) => {
 };
 
 const uploadJobs: ExchangeStep = async ({ database, client, deviceId, language }) => {
-  const localJobs = await selectJobsToUpload(database, JOB_BATCH_SIZE);
+  const localJobs = await selectJobsToUpload(database, Date.now() - UPLOAD_INTERVAL_MS, JOB_BATCH_SIZE);
   if (localJobs.length === 0 || language === null) return false;
 
   const vocabulary = await getModelVocabulary(database);
@@ -58,7 +60,7 @@ const uploadJobs: ExchangeStep = async ({ database, client, deviceId, language }
     await client.callStore((store) => store.putJob(job));
   }
   const jobIds = localJobs.map((job) => job.jobId);
-  await database.runTransaction((transaction) => markJobsUploaded(transaction, jobIds));
+  await database.runTransaction((transaction) => markJobsUploaded(transaction, jobIds, Date.now()));
   return true;
 };
 

@@ -49,11 +49,16 @@ export function createFileJobStore({
     await directory.writeFile(filePath, content);
   }
 
-  /** An existing file may hold the desktop's answer, so only this device's own incomplete write is replaced. */
-  async function isIncompleteWrite(filePath: string, schema: ZodType): Promise<boolean> {
+  /** Returns null for a file that decrypts, does not exist or is not downloaded yet. */
+  async function readCorruptedContent(filePath: string, schema: ZodType): Promise<string | null> {
     const content = await directory.readFile(filePath);
-    if (content === null || isWrittenByDesktop(content)) return false;
-    return decryptRecord(content, schema, { secret, filePath }) === null;
+    return content !== null && decryptRecord(content, schema, { secret, filePath }) === null ? content : null;
+  }
+
+  /** The desktop rewrites its own answer, so only this device's incomplete write is replaced. */
+  async function hasIncompleteRegistration(): Promise<boolean> {
+    const content = await readCorruptedContent(registrationPath, registrationSchema);
+    return content !== null && !isWrittenByDesktop(content);
   }
 
   function deleteJob(jobId: string): Promise<void> {
@@ -64,7 +69,7 @@ export function createFileJobStore({
     async putJob(job) {
       const filePath = getJobPath(job.deviceId, job.jobId);
       const storedJobIds = await listRecordIds(getJobDirectoryPath(job.deviceId));
-      if (storedJobIds.has(job.jobId) && !(await isIncompleteWrite(filePath, jobSchema))) return;
+      if (storedJobIds.has(job.jobId) && (await readCorruptedContent(filePath, jobSchema)) === null) return;
       await writeRecord(filePath, job);
     },
 
@@ -87,7 +92,7 @@ export function createFileJobStore({
     deleteJob,
 
     async putRegistration(registration) {
-      if ((await hasRegistrationFile()) && !(await isIncompleteWrite(registrationPath, registrationSchema))) return;
+      if ((await hasRegistrationFile()) && !(await hasIncompleteRegistration())) return;
       await writeRecord(registrationPath, { ...registration, desktopId, status: 'requested', finishedJobIds: [] });
     },
 
@@ -95,7 +100,7 @@ export function createFileJobStore({
       const registration = await readRecord(registrationPath, registrationSchema);
       if (registration) return registration.status === 'acknowledged' ? 'acknowledged' : 'unanswered';
       if (!(await hasRegistrationFile())) return 'missing';
-      return (await isIncompleteWrite(registrationPath, registrationSchema)) ? 'missing' : 'unanswered';
+      return (await hasIncompleteRegistration()) ? 'missing' : 'unanswered';
     },
 
     async deleteDeviceData() {
