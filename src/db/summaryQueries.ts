@@ -16,7 +16,7 @@ const HAS_TEXT = 'EXISTS (SELECT 1 FROM article_texts WHERE article_row_id = row
 
 const PENDING_CONDITIONS = {
   all: 'TRUE',
-  // An imported article can have either one without the other.
+  // An imported text that is only whitespace has no excerpt.
   unfetched: `excerpt IS NULL AND NOT ${HAS_TEXT}`,
   withText: HAS_TEXT,
 };

@@ -1,5 +1,6 @@
 import type { Article } from '../../db/model';
 import type { ArticleSnapshot } from '../articles/ArticleSnapshot';
+import { createExcerpt } from '../articles/createExcerpt';
 import { resetInFlightState } from '../articles/summaryState';
 import { normalizeUrl } from '../links/normalizeUrl';
 import type { ArticleEntry, ExportedArticle } from './exportFormat';
@@ -39,7 +40,7 @@ export function convertEntryToSnapshot(entry: ArticleEntry, url: string): Articl
     summaryState: isSummaryMissing ? 'pending' : resetInFlightState(entry.summaryState),
     failureReason: entry.failureReason ?? null,
     extractedText: entry.extractedText || null,
-    excerpt: entry.excerpt || null,
+    excerpt: entry.excerpt || createExcerpt(entry.extractedText ?? '') || null,
     readingMinutes: entry.readingMinutes ?? null,
     tags: (tags ?? []).map((name) => ({ name, source: autoTags?.includes(name) ? 'auto' : 'user' })),
   };

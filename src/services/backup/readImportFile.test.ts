@@ -48,6 +48,12 @@ describe('a valid file', () => {
     expect(await readArticle({ title: 'Green\ttea\nguide' })).toMatchObject({ title: 'Green tea guide' });
   });
 
+  it('has a missing excerpt taken from extractedText', async () => {
+    expect(await readArticle({ extractedText: 'First line.\n\nSecond line.' })).toMatchObject({
+      excerpt: 'First line. Second line.',
+    });
+  });
+
   it('has NUL characters removed', async () => {
     expect(await readArticle({ note: 'Before\0 after' })).toMatchObject({ note: 'Before after' });
   });
