@@ -4,6 +4,7 @@ import { countArticles, UNREAD_FILTER } from '../services/articles/listArticles'
 import { createReminderScheduler } from '../services/reminder/createReminderScheduler';
 import { getSettings } from '../services/settings/settings';
 import { coalesceCalls } from '../utils/coalesceCalls';
+import { showErrorToast } from '../utils/ui/errorMessages';
 import { showToast } from '../utils/ui/showToast';
 import { usePermission } from './usePermission';
 import { useServices } from './useServices';
@@ -14,6 +15,12 @@ export function useReminderScheduling(): void {
   const { database, notifications } = useServices();
   const scheduler = useMemo(() => createReminderScheduler(notifications), [notifications]);
   const permissionStatus = usePermission('notifications', notifications.permission).status;
+
+  // Android shows the channel's name in its system settings, so the name follows the language too.
+  useEffect(() => {
+    if (permissionStatus !== 'granted') return;
+    notifications.configureChannel(t('settings.dailyReminder')).catch(showErrorToast);
+  }, [notifications, permissionStatus, t]);
 
   useEffect(() => {
     if (permissionStatus === undefined) return;

@@ -40,6 +40,14 @@ describe('daily reminder', () => {
     await waitForReminder({ body: '未読の記事が1件あります。' });
   });
 
+  it('has its channel renamed when the language changes', async () => {
+    const configureChannel = jest.spyOn(app.notifications, 'configureChannel');
+
+    act(() => app.device.setLanguageTags(['ja-JP']));
+
+    await waitFor(() => expect(configureChannel).toHaveBeenLastCalledWith('毎日のリマインダー'));
+  });
+
   it('is rescheduled for a picked time', async () => {
     await pressButton(/^Time/);
     await screen.findByText('Reminder time');
