@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { SEAGRASS_ARTICLE } from '../dev/samples/articles/englishArticles';
-import { getCard, openTab, pressButton, saveShare } from './actions/userActions';
+import { getCard, getVisibleText, openTab, pressButton, saveShare } from './actions/userActions';
 import { expect, test } from './support/fixtures';
 
 const NEW_LINK = { url: `${SEAGRASS_ARTICLE.url}?edition=new`, title: 'A new link' };
@@ -11,6 +11,12 @@ function describeCenterCard(page: Page) {
     const boxes = cards.map((card) => ({ text: card.textContent, top: Math.round(card.getBoundingClientRect().top) }));
     return boxes.filter(({ top }) => top > 200).sort((first, second) => first.top - second.top)[0];
   });
+}
+
+/** FlashList selects the row to keep in position 100 ms after the last scroll event. */
+async function describeCenterCardAfterScroll(page: Page) {
+  await page.waitForTimeout(1000);
+  return describeCenterCard(page);
 }
 
 function getScrollOffset(page: Page) {
@@ -85,12 +91,40 @@ test('keeps the visible cards in place when a summary arrives above them', async
   await page.getByText('Saved', { exact: true }).waitFor({ state: 'hidden' });
   await page.mouse.wheel(0, 250);
   await expect.poll(() => getScrollOffset(page)).toBe(250);
-  // FlashList selects the row to keep in position 100 ms after the last scroll event.
-  await page.waitForTimeout(1000);
-  const expectedCard = await describeCenterCard(page);
+  const expectedCard = await describeCenterCardAfterScroll(page);
 
   await page.evaluate(() => moonmarkDev.network.setOnline(true));
   await getCard(page, 'An arriving summary.').waitFor();
 
   await expect.poll(() => describeCenterCard(page)).toEqual(expectedCard);
+});
+
+test('keeps the visible results in place when a summary adds a match above them', async ({ page }) => {
+  await page.evaluate(() => {
+    moonmarkDev.network.setOnline(false);
+    moonmarkDev.summarizer.setResult({ shortSummary: 'A summary about a loaf.' });
+  });
+  await saveShare(page, NEW_LINK);
+  await openTab(page, 'Library');
+  await page.getByRole('searchbox').fill('loaf');
+  await getVisibleText(page, '834 articles').waitFor();
+  await scrollPast(page, 2000);
+  const expectedCard = await describeCenterCardAfterScroll(page);
+
+  await page.evaluate(() => moonmarkDev.network.setOnline(true));
+  await getVisibleText(page, '835 articles').waitFor();
+
+  expect(await describeCenterCardAfterScroll(page)).toEqual(expectedCard);
+});
+
+test('returns to the top when a scrolled search is cleared', async ({ page }) => {
+  await openTab(page, 'Library');
+  await page.getByRole('searchbox').fill('loaf');
+  await getVisibleText(page, '834 articles').waitFor();
+  await scrollPast(page, 2000);
+
+  await pressButton(page, 'Clear search');
+
+  await expect(getCard(page, `${SEAGRASS_ARTICLE.title} (1)`)).toBeInViewport({ ratio: 1 });
+  await expect.poll(() => getScrollOffset(page)).toBe(0);
 });

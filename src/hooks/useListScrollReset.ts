@@ -1,18 +1,28 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { Article } from '../db/model';
 import type { ArticleFilter } from '../services/articles/listArticles';
 
+/** About the height of the filter chips and one card. */
+const FIRST_ROW_END_OFFSET = 320;
+
+/** An arriving summary brings text, a category and tags, and so can add its article to such a filter's results. */
+function dependsOnSummary({ keyword, categoryId, tagIds }: ArticleFilter): boolean {
+  return keyword !== '' || categoryId !== null || tagIds.length > 0;
+}
+
 /**
- * Shows the top of the list on a tap on its tab, for the results of a new filter, and for a newly saved article.
- * The list otherwise keeps its first visible row in position, which hides rows inserted above it. Returns its `key`.
+ * Shows the top of the list on a tap on its tab, for the results of a new filter, and for a saved or restored article.
+ * The list otherwise keeps its first visible row in position, which hides rows inserted above it.
+ * `loadedFilter` and `newestSavedAt` must describe the same results. Returns the list's `key` and `onScroll` handler.
  */
 export function useListScrollReset(
   listRef: RefObject<FlashListRef<Article> | null>,
   loadedFilter: ArticleFilter | undefined,
   newestSavedAt: number,
-): number {
+) {
   const scrollToTop = useCallback(() => {
     // Unlike the list's own scrollToTop, scrollToIndex suspends its offset correction while it scrolls.
     const list = listRef.current;
@@ -21,12 +31,19 @@ export function useListScrollReset(
   useScrollToTop(useRef({ scrollToTop }));
   useEffect(scrollToTop, [scrollToTop, loadedFilter]);
 
+  const [isPastFirstRow, setIsPastFirstRow] = useState(false);
+  const keepsPosition = isPastFirstRow && loadedFilter !== undefined && dependsOnSummary(loadedFilter);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    setIsPastFirstRow(nativeEvent.contentOffset.y > FIRST_ROW_END_OFFSET);
+  }
+
   // An inserted row starts an offset correction that can outlast a scroll command, so the list is remounted instead.
   const [previous, setPrevious] = useState({ loadedFilter, newestSavedAt, listKey: 0 });
   const hasNewArticle = loadedFilter === previous.loadedFilter && newestSavedAt > previous.newestSavedAt;
-  const listKey = hasNewArticle ? previous.listKey + 1 : previous.listKey;
+  const listKey = hasNewArticle && !keepsPosition ? previous.listKey + 1 : previous.listKey;
   if (loadedFilter !== previous.loadedFilter || newestSavedAt !== previous.newestSavedAt) {
     setPrevious({ loadedFilter, newestSavedAt, listKey });
   }
-  return listKey;
+  return { listKey, handleScroll };
 }

@@ -29,7 +29,7 @@ export function ArticleList({ filter, header, emptyState }: ArticleListProps) {
   const { sideOffset, contentPadding } = useScreenLayout(MAX_LIST_WIDTH);
   const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
   const listRef = useRef<FlashListRef<Article>>(null);
-  const listKey = useListScrollReset(listRef, loadedFilter, articles?.[0]?.savedAt ?? 0);
+  const { listKey, handleScroll } = useListScrollReset(listRef, loadedFilter, articles?.[0]?.savedAt ?? 0);
 
   function renderArticle({ item: article }: { item: Article }) {
     // The articles of a deleted category are in the system category, even if this list is not refetched yet.
@@ -52,6 +52,7 @@ export function ArticleList({ filter, header, emptyState }: ArticleListProps) {
       renderItem={renderArticle}
       numColumns={columnCount}
       masonry={columnCount > 1}
+      onScroll={handleScroll}
       onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={2}
       ListHeaderComponent={header}
