@@ -1,25 +1,30 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPairingCode } from '../../../dev/standIns/createPairingCode';
 
-export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** fireEvent ignores an unmounted element, and the app can render after an await, so both steps share one task. */
+function fireWhenFound(getElement, eventName, ...eventArguments) {
+  return waitFor(() => void fireEvent(getElement(), eventName, ...eventArguments));
+}
+
+export function pressControl(role, name) {
+  return fireWhenFound(() => screen.getByRole(role, { name, disabled: false }), 'press');
 }
 
 export const pressButton = (name) => pressControl('button', name);
 export const openTab = (name) => pressControl('tab', name);
 export const openArticle = (title) => pressControl('link', title);
 
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export function fillField(label, text) {
+  return fireWhenFound(() => screen.getByLabelText(label), 'changeText', text);
 }
 
-export async function runAccessibilityAction(role, name, actionName) {
-  fireEvent(await screen.findByRole(role, { name }), 'accessibilityAction', { nativeEvent: { actionName } });
+export function runAccessibilityAction(role, name, actionName) {
+  return fireWhenFound(() => screen.getByRole(role, { name }), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
-export async function openAddLink() {
+export function openAddLink() {
   // An empty list has a second button with this name.
-  fireEvent.press((await screen.findAllByRole('button', { name: 'Add link' }))[0]);
+  return fireWhenFound(() => screen.getAllByRole('button', { name: 'Add link' })[0], 'press');
 }
 
 export async function saveShare(app, url) {
