@@ -1,8 +1,8 @@
 import { DOMImplementation, type Element } from '@xmldom/xmldom';
+import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { Parser, type Handler } from 'htmlparser2';
 
 import type { TimeSlicer } from './createTimeSlicer';
-import { decodeAttributeEntities, decodeEntities } from './decodeEntities';
 
 const CHUNK_LENGTH = 8192;
 /** Bounds memory for 5 MB of nothing but tags. The document ends at this count. */
@@ -38,7 +38,7 @@ function copyAttributes(attributes: Record<string, string>, element: Element): v
     const source = attributes[name] ?? '';
     // Only `display` is read from a style, and each attribute node is expensive.
     if (name === 'style' && !DISPLAY_PROPERTY_PATTERN.test(source)) continue;
-    element.setAttribute(name, DECODED_ATTRIBUTES.has(name) ? decodeAttributeEntities(source) : source);
+    element.setAttribute(name, DECODED_ATTRIBUTES.has(name) ? decodeHTMLAttribute(source) : source);
   }
 }
 
@@ -62,9 +62,7 @@ export async function parseHtml(html: string, timeSlicer: TimeSlicer): Promise<P
     const isBlank = pendingText.trim() === '';
     // Indentation between tags is most of the text nodes, and a run of it renders as one space.
     if (!isBlank || !followsBlankText || preformattedDepth > 0) {
-      parent.appendChild(
-        document.createTextNode(parent.tagName === 'script' ? pendingText : decodeEntities(pendingText)),
-      );
+      parent.appendChild(document.createTextNode(parent.tagName === 'script' ? pendingText : decodeHTML(pendingText)));
     }
     followsBlankText = isBlank;
     pendingText = '';
@@ -101,7 +99,8 @@ export async function parseHtml(html: string, timeSlicer: TimeSlicer): Promise<P
     onend: flushText,
   };
   // Without decodeEntities the tokenizer skips text and attribute values with indexOf instead of a loop.
-  const parser = new Parser(handler, { decodeEntities: false });
+  // detachStrings would copy every string, although the document lives no longer than `html`.
+  const parser = new Parser(handler, { decodeEntities: false, detachStrings: false });
 
   for (let offset = 0; offset < html.length && elementCount < MAX_ELEMENT_COUNT; offset += CHUNK_LENGTH) {
     parser.write(html.slice(offset, offset + CHUNK_LENGTH));
